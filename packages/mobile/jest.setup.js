@@ -1,0 +1,8 @@
+// Installs the test doubles that the UI libraries publish.
+
+require('react-native-reanimated').setUpTests();
+require('@shopify/flash-list/jestSetup');
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default
+);
