@@ -1,0 +1,196 @@
+"""Create the initial schema."""
+
+import sqlalchemy as sa
+import sqlmodel
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "rate_counters",
+        sa.Column("key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("request_count", sa.Integer(), nullable=False),
+        sa.Column("resets_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("key"),
+    )
+    op.create_index(
+        op.f("ix_rate_counters_resets_at"), "rate_counters", ["resets_at"], unique=False
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("display_name", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("photo_version", sa.Uuid(), nullable=True),
+        sa.Column("phone", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("role", sa.Enum("ADULT", "CHILD", name="userrole"), nullable=False),
+        sa.Column("parent_id", sa.Uuid(), nullable=True),
+        sa.Column("birth_year", sa.Integer(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum("PENDING_APPROVAL", "ACTIVE", "DELETED", name="userstatus"),
+            nullable=False,
+        ),
+        sa.Column("locale", sa.Enum("EN", "FR", "AR", name="locale"), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["parent_id"],
+            ["users.id"],
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("email"),
+    )
+    op.create_index(op.f("ix_users_parent_id"), "users", ["parent_id"], unique=False)
+    op.create_table(
+        "circles",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"],
+            ["users.id"],
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(op.f("ix_circles_owner_id"), "circles", ["owner_id"], unique=False)
+    op.create_table(
+        "contacts",
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("contact_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("REQUESTED", "ACCEPTED", "BLOCKED", name="contactstate"),
+            nullable=False,
+        ),
+        sa.Column("approved_by_parent", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["contact_id"], ["users.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("owner_id", "contact_id"),
+    )
+    op.create_index(op.f("ix_contacts_contact_id"), "contacts", ["contact_id"], unique=False)
+    op.create_table(
+        "device_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("device_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("last_used_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_device_sessions_user_id"), "device_sessions", ["user_id"], unique=False
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=False),
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column("type", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("content", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["actor_id"], ["users.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(op.f("ix_notifications_actor_id"), "notifications", ["actor_id"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_expires_at"), "notifications", ["expires_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_notifications_subject_id"), "notifications", ["subject_id"], unique=False
+    )
+    op.create_index(op.f("ix_notifications_user_id"), "notifications", ["user_id"], unique=False)
+    op.create_table(
+        "outings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("organiser_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("kind", sa.Enum("MEETUP", "CONVOY", name="outingkind"), nullable=False),
+        sa.Column("dest_lat", sa.Float(), nullable=False),
+        sa.Column("dest_lng", sa.Float(), nullable=False),
+        sa.Column("dest_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("start_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column(
+            "share_mode", sa.Enum("TRIP", "M15", "H1", "CUSTOM", name="sharemode"), nullable=False
+        ),
+        sa.Column("share_until", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column(
+            "state", sa.Enum("PLANNED", "ACTIVE", "ENDED", name="outingstate"), nullable=False
+        ),
+        sa.Column("ended_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["organiser_id"],
+            ["users.id"],
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(op.f("ix_outings_organiser_id"), "outings", ["organiser_id"], unique=False)
+    op.create_table(
+        "user_settings",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("voice_alerts", sa.Boolean(), nullable=False),
+        sa.Column("report_alerts", sa.Boolean(), nullable=False),
+        sa.Column("units", sa.Enum("KM", "MI", name="units"), nullable=False),
+        sa.Column(
+            "invite_policy", sa.Enum("CONTACTS", "CIRCLE", name="invitepolicy"), nullable=False
+        ),
+        sa.Column("traffic_contribution", sa.Boolean(), nullable=False),
+        sa.Column("email_notifications", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id"),
+    )
+    op.create_table(
+        "circle_members",
+        sa.Column("circle_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("role", sa.Enum("PARENT", "ADULT", "CHILD", name="circlerole"), nullable=False),
+        sa.Column("joined_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["circle_id"], ["circles.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("circle_id", "user_id"),
+    )
+    op.create_index(op.f("ix_circle_members_user_id"), "circle_members", ["user_id"], unique=False)
+    op.create_table(
+        "notification_receipts",
+        sa.Column("notification_id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["notification_id"], ["notifications.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["session_id"], ["device_sessions.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("notification_id", "session_id"),
+    )
+    op.create_index(
+        op.f("ix_notification_receipts_session_id"),
+        "notification_receipts",
+        ["session_id"],
+        unique=False,
+    )
+    op.create_table(
+        "participants",
+        sa.Column("outing_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "INVITED", "ACCEPTED", "DECLINED", "ON_THE_WAY", "ARRIVED", name="participantstatus"
+            ),
+            nullable=False,
+        ),
+        sa.Column("eta_seconds", sa.Integer(), nullable=True),
+        sa.Column("eta_updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column(
+            "travel_mode", sa.Enum("DRIVE", "TRANSIT", "WALK", name="travelmode"), nullable=False
+        ),
+        sa.ForeignKeyConstraint(["outing_id"], ["outings.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("outing_id", "user_id"),
+    )
+    op.create_index(op.f("ix_participants_user_id"), "participants", ["user_id"], unique=False)

@@ -1,0 +1,68 @@
+"""The error hierarchy. Every subclass's `code` is stable and appears in the OpenAPI file."""
+
+from http import HTTPStatus
+
+type ErrorParams = dict[str, str | int]
+
+
+class ApplicationError(Exception):
+    """A refusal. `detail` is for developers; the app words `code` and `params` for users."""
+
+    status: HTTPStatus
+    code: str
+
+    def __init__(self, detail: str, params: ErrorParams | None = None) -> None:
+        super().__init__(detail)
+        self.detail = detail
+        self.params = params or {}
+
+
+class BadRequestError(ApplicationError):
+    status = HTTPStatus.BAD_REQUEST
+    code = "bad_request"
+
+
+class UnauthenticatedError(ApplicationError):
+    status = HTTPStatus.UNAUTHORIZED
+    code = "unauthenticated"
+
+
+class ForbiddenError(ApplicationError):
+    status = HTTPStatus.FORBIDDEN
+    code = "forbidden"
+
+
+class NotFoundError(ApplicationError):
+    """Also raised for a resource that the caller may not see, so that ids reveal nothing."""
+
+    status = HTTPStatus.NOT_FOUND
+    code = "not_found"
+
+
+class ConflictError(ApplicationError):
+    status = HTTPStatus.CONFLICT
+    code = "conflict"
+
+
+class PayloadTooLargeError(ApplicationError):
+    status = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
+    code = "payload_too_large"
+
+
+class InvalidInputError(ApplicationError):
+    status = HTTPStatus.UNPROCESSABLE_ENTITY
+    code = "invalid_input"
+
+
+class RateLimitedError(ApplicationError):
+    status = HTTPStatus.TOO_MANY_REQUESTS
+    code = "rate_limited"
+
+
+class UnavailableError(ApplicationError):
+    status = HTTPStatus.SERVICE_UNAVAILABLE
+    code = "unavailable"
+
+
+class AccountPendingError(ForbiddenError):
+    code = "account_pending"

@@ -1,0 +1,30 @@
+"""Distances on the Earth's surface."""
+
+import math
+from typing import NamedTuple, Protocol
+
+EARTH_RADIUS_METERS = 6_371_008.8
+
+
+class HasCoordinates(Protocol):
+    @property
+    def lat(self) -> float: ...
+
+    @property
+    def lng(self) -> float: ...
+
+
+class LatLng(NamedTuple):
+    lat: float
+    lng: float
+
+
+def compute_distance_meters(origin: HasCoordinates, destination: HasCoordinates) -> float:
+    """Return the great-circle distance, by the haversine formula."""
+    origin_lat, destination_lat = math.radians(origin.lat), math.radians(destination.lat)
+    lng_difference = math.radians(destination.lng - origin.lng)
+    haversine = (
+        math.sin((destination_lat - origin_lat) / 2) ** 2
+        + math.cos(origin_lat) * math.cos(destination_lat) * math.sin(lng_difference / 2) ** 2
+    )
+    return 2 * EARTH_RADIUS_METERS * math.asin(min(1, math.sqrt(haversine)))

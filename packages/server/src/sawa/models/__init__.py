@@ -1,0 +1,9 @@
+"""Database tables. Importing this package registers all of them with SQLModel's metadata."""
+
+from sawa.models import circles as circles
+from sawa.models import contacts as contacts
+from sawa.models import notifications as notifications
+from sawa.models import outings as outings
+from sawa.models import rate_counters as rate_counters
+from sawa.models import sessions as sessions
+from sawa.models import users as users

@@ -1,0 +1,88 @@
+"""The values that routes receive by injection."""
+
+from collections.abc import AsyncIterator, Iterator
+from datetime import datetime
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from sqlmodel import Session
+
+from sawa.database.engine import open_transaction
+from sawa.errors.base import AccountPendingError
+from sawa.models.users import User, UserStatus
+from sawa.realtime.gateway import Gateway
+from sawa.runtime import Runtime
+from sawa.services.authentication import Caller, authenticate_caller, decode_session_token
+
+
+async def get_gateway(connection: HTTPConnection) -> Gateway:
+    gateway: Gateway = connection.state.gateway
+    return gateway
+
+
+GatewayDep = Annotated[Gateway, Depends(get_gateway)]
+
+
+async def get_runtime(gateway: GatewayDep) -> Runtime:
+    return gateway.runtime
+
+
+RuntimeDep = Annotated[Runtime, Depends(get_runtime)]
+
+
+async def get_current_time(runtime: RuntimeDep) -> datetime:
+    return runtime.clock.get_time()
+
+
+NowDep = Annotated[datetime, Depends(get_current_time)]
+
+
+async def acquire_transaction_slot(gateway: GatewayDep) -> AsyncIterator[None]:
+    async with gateway.transaction_semaphore:
+        yield
+
+
+def open_request_session(
+    runtime: RuntimeDep,
+    _slot: Annotated[None, Depends(acquire_transaction_slot, scope="function")],
+) -> Iterator[Session]:
+    with open_transaction(runtime.engine) as session:
+        yield session
+
+
+# The function scope commits before the response is sent; the default scope commits after it.
+SessionDep = Annotated[Session, Depends(open_request_session, scope="function")]
+
+
+def get_caller(
+    credentials: Annotated[
+        HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
+    ],
+    session: SessionDep,
+    runtime: RuntimeDep,
+    now: NowDep,
+) -> Caller:
+    token = credentials.credentials if credentials else ""
+    claims = decode_session_token(token, runtime.settings.secret_key)
+    return authenticate_caller(session, claims, now)
+
+
+PendingOrActiveCallerDep = Annotated[Caller, Depends(get_caller)]
+
+
+async def get_active_caller(caller: PendingOrActiveCallerDep) -> Caller:
+    if caller.user.status != UserStatus.ACTIVE:
+        raise AccountPendingError("The account is waiting for a parent's approval")
+    return caller
+
+
+CallerDep = Annotated[Caller, Depends(get_active_caller)]
+
+
+async def get_active_user(caller: CallerDep) -> User:
+    return caller.user
+
+
+UserDep = Annotated[User, Depends(get_active_user)]

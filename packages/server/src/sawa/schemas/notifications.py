@@ -1,0 +1,27 @@
+"""Notifications. The phone words each one from its type and parameters."""
+
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from sawa.schemas.base import ApiModel
+from sawa.schemas.contacts import ContactAcceptedNotification, ContactRequestedNotification
+
+MAX_CONFIRMATION_COUNT = 200
+
+type NotificationContent = Annotated[
+    ContactAcceptedNotification | ContactRequestedNotification,
+    Field(discriminator="type"),
+]
+
+
+class NotificationResponse(ApiModel):
+    id: UUID
+    content: NotificationContent
+    created_at: datetime
+
+
+class NotificationConfirmationRequest(ApiModel):
+    notification_ids: list[UUID] = Field(max_length=MAX_CONFIRMATION_COUNT)

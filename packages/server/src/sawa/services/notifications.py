@@ -1,0 +1,121 @@
+"""Stores notifications, delivers them over the socket and tracks each device's confirmation."""
+
+from collections.abc import Collection
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import Session, col, delete, exists, literal, or_, select
+
+from sawa.models.notifications import Notification, NotificationReceipt
+from sawa.models.sessions import DeviceSession
+from sawa.schemas.events import NotificationEvent, NotificationWithdrawnEvent
+from sawa.schemas.notifications import NotificationContent, NotificationResponse
+from sawa.services.authentication import Caller
+from sawa.services.events import publish_events
+
+DEFAULT_LIFETIME = timedelta(days=7)
+
+
+def build_notification_event(notification: Notification) -> NotificationEvent:
+    return NotificationEvent(notification=NotificationResponse.model_validate(notification))
+
+
+def notify_users(
+    session: Session,
+    recipient_ids: Collection[UUID],
+    content: NotificationContent,
+    *,
+    actor_id: UUID,
+    subject_id: UUID,
+    now: datetime,
+    lifetime: timedelta = DEFAULT_LIFETIME,
+) -> None:
+    """Deliver `content` now, and again on each reconnect until confirmed or `lifetime` ends."""
+    notifications = [
+        Notification(
+            user_id=recipient_id,
+            actor_id=actor_id,
+            subject_id=subject_id,
+            type=content.type,
+            content=content.model_dump(mode="json"),
+            created_at=now,
+            expires_at=now + lifetime,
+        )
+        for recipient_id in recipient_ids
+    ]
+    session.add_all(notifications)
+    publish_events(
+        session,
+        [
+            ([notification.user_id], build_notification_event(notification))
+            for notification in notifications
+        ],
+    )
+
+
+def withdraw_notifications(
+    session: Session,
+    notification_type: str,
+    subject_id: UUID,
+    recipient_ids: Collection[UUID] | None = None,
+) -> None:
+    """Delete obsolete notifications and remove them from connected phones."""
+    statement = delete(Notification).where(
+        col(Notification.type) == notification_type, col(Notification.subject_id) == subject_id
+    )
+    if recipient_ids is not None:
+        statement = statement.where(col(Notification.user_id).in_(recipient_ids))
+    rows = session.exec(statement.returning(col(Notification.id), col(Notification.user_id)))
+    publish_events(
+        session,
+        [([row.user_id], NotificationWithdrawnEvent(notification_id=row.id)) for row in rows],
+    )
+
+
+def list_unconfirmed_notifications(
+    session: Session, caller: Caller, now: datetime
+) -> list[NotificationEvent]:
+    is_confirmed = exists().where(
+        col(NotificationReceipt.notification_id) == Notification.id,
+        col(NotificationReceipt.session_id) == caller.session_id,
+    )
+    notifications = session.exec(
+        select(Notification)
+        .where(Notification.user_id == caller.user.id, Notification.expires_at > now, ~is_confirmed)
+        .order_by(col(Notification.created_at))
+    )
+    return [build_notification_event(notification) for notification in notifications]
+
+
+def confirm_notifications(
+    session: Session, caller: Caller, notification_ids: Collection[UUID]
+) -> None:
+    """Record that the caller's device has the notifications. Unknown ids are ignored."""
+    own_notifications = (
+        select(Notification.id, literal(caller.session_id))
+        .where(col(Notification.id).in_(notification_ids), Notification.user_id == caller.user.id)
+        # Without the lock, a concurrent withdrawal would violate the foreign key.
+        .with_for_update(read=True, key_share=True)
+    )
+    session.exec(
+        insert(NotificationReceipt)
+        .from_select(["notification_id", "session_id"], own_notifications)
+        .on_conflict_do_nothing()
+    )
+
+
+def delete_finished_notifications(session: Session, now: datetime) -> None:
+    """Delete notifications that expired, or that every device of the recipient confirmed."""
+    has_receipt = exists().where(col(NotificationReceipt.notification_id) == Notification.id)
+    device_has_receipt = has_receipt.where(
+        col(NotificationReceipt.session_id) == DeviceSession.id
+    ).correlate(Notification, DeviceSession)
+    has_unconfirmed_device = exists().where(
+        col(DeviceSession.user_id) == Notification.user_id, ~device_has_receipt
+    )
+    session.exec(
+        delete(Notification).where(
+            or_(col(Notification.expires_at) <= now, has_receipt & ~has_unconfirmed_device)
+        )
+    )

@@ -1,0 +1,54 @@
+"""Fixed-window rate limits, shared by all API processes."""
+
+import math
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import Session, case, col, delete
+
+from sawa.errors.base import RateLimitedError
+from sawa.models.rate_counters import RateCounter
+
+
+@dataclass(frozen=True)
+class RateLimit:
+    name: str
+    max_count: int
+    window: timedelta
+
+
+def enforce_rate_limit(
+    session: Session, limit: RateLimit, subject: UUID | str, now: datetime
+) -> None:
+    """Count one request by `subject`, and raise RateLimitedError past `limit.max_count`.
+
+    The count commits in its own transaction, so that a refusal does not roll it back.
+    `subject` is stored: pass the keyed digest of an email or IP address.
+    """
+    is_window_over = col(RateCounter.resets_at) <= now
+    next_reset = now + limit.window
+    statement = (
+        insert(RateCounter)
+        .values(key=f"{limit.name}:{subject}", request_count=1, resets_at=next_reset)
+        .on_conflict_do_update(
+            index_elements=["key"],
+            set_={
+                "request_count": case((is_window_over, 1), else_=RateCounter.request_count + 1),
+                "resets_at": case((is_window_over, next_reset), else_=RateCounter.resets_at),
+            },
+        )
+        .returning(col(RateCounter.request_count), col(RateCounter.resets_at))
+    )
+    with session.get_bind().engine.begin() as connection:
+        request_count, resets_at = connection.execute(statement).one()
+    if request_count > limit.max_count:
+        raise RateLimitedError(
+            f"{limit.name} allows {limit.max_count} requests per {limit.window}",
+            {"retryAfterSeconds": math.ceil((resets_at - now).total_seconds())},
+        )
+
+
+def delete_expired_rate_counters(session: Session, now: datetime) -> None:
+    session.exec(delete(RateCounter).where(col(RateCounter.resets_at) <= now))

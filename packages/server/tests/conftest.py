@@ -1,0 +1,6 @@
+"""Registers the fixtures of tests/fixtures."""
+
+pytest_plugins = [
+    "tests.fixtures.application",
+    "tests.fixtures.users",
+]
