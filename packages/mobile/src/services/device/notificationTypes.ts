@@ -1,0 +1,74 @@
+// Local notifications and the Android foreground service.
+
+import type { Unsubscribe } from './types';
+
+export type NotificationChannel =
+  /** Invitations, approvals, errands and reminders. */
+  | 'updates'
+  | 'messages'
+  /** Silent, updated in place and readable on the lock screen. */
+  | 'ongoing'
+  /** Loud and vibrating, readable on the lock screen. */
+  | 'stopAlerts'
+  /** Loud, and bypasses quiet mode where the user allows it. */
+  | 'sos';
+
+export type NotificationAction =
+  | 'acceptInvitation'
+  | 'acknowledgeSos'
+  | 'endTransitTrip'
+  | 'extendShare'
+  | 'stopSharing'
+  | 'takeErrand';
+
+export interface NotificationLabels {
+  channels: Record<NotificationChannel, string>;
+  actions: Record<NotificationAction, string>;
+}
+
+export interface LocalNotification {
+  /** Displaying an id again replaces that notification. */
+  id: string;
+  channel: NotificationChannel;
+  /** Plain text, never markup. */
+  title: string;
+  body: string;
+  /** The `sawa://` link that a tap opens. */
+  url: string;
+  action?: { name: NotificationAction; resourceId: string };
+  progress?: { current: number; max: number };
+}
+
+/** `action` is present when its button was pressed, not the notification. */
+export type NotificationPress = Pick<LocalNotification, 'url' | 'action'>;
+
+export interface LocalNotifications {
+  /** Creates or renames the channels and action buttons. Call it first. */
+  configureNotifications(labels: NotificationLabels): Promise<void>;
+  displayNotification(notification: LocalNotification): Promise<void>;
+  /** Displays `notification` at `time`, even if the app is not running. */
+  scheduleNotification(
+    notification: LocalNotification,
+    time: Date
+  ): Promise<void>;
+  /** Both remove displayed and scheduled notifications. */
+  cancelNotification(id: string): Promise<void>;
+  cancelAllNotifications(): Promise<void>;
+  /** Reports each press once, including the one that launched the app. */
+  watchPresses(
+    listener: (press: NotificationPress) => Promise<void>
+  ): Unsubscribe;
+  canBypassQuietMode(): Promise<boolean>;
+  openQuietModeSettings(): Promise<void>;
+}
+
+export interface ForegroundService {
+  /** False on iOS, where both methods do nothing and background modes apply. */
+  isSupported: boolean;
+  /** Starts the one service, or updates its notification and type. */
+  startService(
+    notification: LocalNotification,
+    options: { usesLocation: boolean }
+  ): Promise<void>;
+  stopService(): Promise<void>;
+}
