@@ -21,6 +21,41 @@ def upgrade() -> None:
         op.f("ix_rate_counters_resets_at"), "rate_counters", ["resets_at"], unique=False
     )
     op.create_table(
+        "regions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("south", sa.Float(), nullable=False),
+        sa.Column("west", sa.Float(), nullable=False),
+        sa.Column("north", sa.Float(), nullable=False),
+        sa.Column("east", sa.Float(), nullable=False),
+        sa.Column("center_lat", sa.Float(), nullable=False),
+        sa.Column("center_lng", sa.Float(), nullable=False),
+        sa.Column("time_zone", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
+        "typical_speeds",
+        sa.Column(
+            "road_class",
+            sa.Enum(
+                "MOTORWAY",
+                "TRUNK",
+                "PRIMARY",
+                "SECONDARY",
+                "TERTIARY",
+                "UNCLASSIFIED",
+                "RESIDENTIAL",
+                "SERVICE_OTHER",
+                name="roadclass",
+            ),
+            nullable=False,
+        ),
+        sa.Column("hour", sa.Integer(), nullable=False),
+        sa.Column("speed_sum_mps", sa.Float(), nullable=False),
+        sa.Column("sample_count", sa.BigInteger(), nullable=False),
+        sa.Column("drive_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("road_class", "hour"),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sqlmodel.sql.sqltypes.AutoString(), nullable=True),

@@ -7,6 +7,8 @@ from sqlalchemy import Engine
 from sawa.adapters.clock import Clock, SystemClock
 from sawa.adapters.job_queue import CeleryJobQueue, JobQueue
 from sawa.adapters.mail import Mailer, SmtpMailer
+from sawa.adapters.routing import Router
+from sawa.adapters.valhalla import ValhallaRouter
 from sawa.config.settings import Settings
 from sawa.database.engine import create_database_engine
 
@@ -18,6 +20,7 @@ class Runtime:
     clock: Clock
     mailer: Mailer
     job_queue: JobQueue
+    router: Router
 
 
 def create_runtime(settings: Settings) -> Runtime:
@@ -27,4 +30,5 @@ def create_runtime(settings: Settings) -> Runtime:
         clock=SystemClock(),
         mailer=SmtpMailer(settings),
         job_queue=CeleryJobQueue(settings),
+        router=ValhallaRouter(settings.valhalla_url),
     )

@@ -9,14 +9,19 @@ MIN_SECRET_KEY_LENGTH = 32
 PLACEHOLDER_PREFIX = "change-me"
 
 
-class Settings(BaseSettings):
+class RegionSettings(BaseSettings):
+    """The settings of the commands that import and serve the region."""
+
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
     database_url: str
-    secret_key: SecretStr = Field(min_length=MIN_SECRET_KEY_LENGTH)
-    celery_broker_url: str | None = None
     valhalla_url: str = "http://127.0.0.1:8002"
     region_directory: Path = Path("var/region")
+
+
+class Settings(RegionSettings):
+    secret_key: SecretStr = Field(min_length=MIN_SECRET_KEY_LENGTH)
+    celery_broker_url: str | None = None
     mail_sender: EmailStr
     smtp_host: str
     smtp_port: int = 587

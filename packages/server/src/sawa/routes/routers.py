@@ -3,11 +3,13 @@
 from sawa.routes import (
     notifications,
     profile,
+    routing,
     socket,
 )
 
 ROUTERS = [
     notifications.router,
     profile.router,
+    routing.router,
     socket.router,
 ]
