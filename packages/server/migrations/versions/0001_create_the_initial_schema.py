@@ -33,6 +33,64 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_table(
+        "scheduled_trips",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("feed_trip_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("service_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("line", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("headsign", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "vehicle_type",
+            sa.Enum("BUS", "TRAM", "METRO", "TRAIN", "FERRY", "CABLE_CAR", name="vehicletype"),
+            nullable=False,
+        ),
+        sa.Column("stop_ids", sa.ARRAY(sa.String()), nullable=False),
+        sa.Column("arrival_seconds", sa.ARRAY(sa.Integer()), nullable=False),
+        sa.Column("departure_seconds", sa.ARRAY(sa.Integer()), nullable=False),
+        sa.Column("can_board", sa.ARRAY(sa.Boolean()), nullable=False),
+        sa.Column("can_alight", sa.ARRAY(sa.Boolean()), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_scheduled_trips_service_id"), "scheduled_trips", ["service_id"], unique=False
+    )
+    op.create_table(
+        "service_calendars",
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("weekdays", sa.ARRAY(sa.Integer()), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column("added_dates", sa.ARRAY(sa.Date()), nullable=False),
+        sa.Column("removed_dates", sa.ARRAY(sa.Date()), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
+        "stop_transfers",
+        sa.Column("from_stop_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("to_stop_ids", sa.ARRAY(sa.String()), nullable=False),
+        sa.Column("connection_seconds", sa.ARRAY(sa.Integer()), nullable=False),
+        sa.Column("walk_seconds", sa.ARRAY(sa.Integer()), nullable=False),
+        sa.Column("walk_meters", sa.ARRAY(sa.Integer()), nullable=False),
+        sa.PrimaryKeyConstraint("from_stop_id"),
+    )
+    op.create_table(
+        "transit_feeds",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("time_zone", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("last_service_date", sa.Date(), nullable=False),
+        sa.Column("max_stop_time_seconds", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
+        "transit_stops",
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
+        sa.Column("is_walkable", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
         "typical_speeds",
         sa.Column(
             "road_class",

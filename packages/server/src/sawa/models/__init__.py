@@ -7,5 +7,6 @@ from sawa.models import outings as outings
 from sawa.models import rate_counters as rate_counters
 from sawa.models import regions as regions
 from sawa.models import sessions as sessions
+from sawa.models import timetables as timetables
 from sawa.models import traffic as traffic
 from sawa.models import users as users
