@@ -1,0 +1,3 @@
+// The mock that the library publishes.
+
+module.exports = require('@react-native-async-storage/async-storage/jest');

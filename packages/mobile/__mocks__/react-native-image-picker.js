@@ -1,0 +1,3 @@
+// The library publishes no mock.
+
+module.exports = { launchImageLibrary: jest.fn() };

@@ -1,0 +1,3 @@
+// The mock that the library publishes.
+
+module.exports = require('react-native-localize/mock/jest');

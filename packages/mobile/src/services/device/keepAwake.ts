@@ -1,0 +1,12 @@
+// Keeps the screen on.
+
+import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from '@sayem314/react-native-keep-awake';
+import type { KeepAwake } from './types';
+
+export const keepAwake: KeepAwake = {
+  setKeepAwake: isEnabled =>
+    isEnabled ? activateKeepAwake() : deactivateKeepAwake(),
+};
