@@ -8,11 +8,9 @@ test('uses the configured address without its trailing slash', () => {
 });
 
 test("a debug build defaults to port 8000 of Metro's host", () => {
-  jest
-    .spyOn(NativeModules.SourceCode, 'getConstants')
-    .mockReturnValue({
-      scriptURL: 'http://10.0.2.2:8081/index.bundle?dev=true',
-    });
+  jest.spyOn(NativeModules.SourceCode, 'getConstants').mockReturnValue({
+    scriptURL: 'http://10.0.2.2:8081/index.bundle?dev=true',
+  });
 
   expect(resolveApiUrl(undefined, true)).toBe('http://10.0.2.2:8000');
 });

@@ -41,6 +41,7 @@ export interface MapPolylineProps {
   color: string;
   width: number;
   isDashed?: boolean;
+  /** Apple Maps ignores it and draws the last updated line on top. */
   zIndex?: number;
 }
 

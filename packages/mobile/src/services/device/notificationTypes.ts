@@ -46,7 +46,10 @@ export interface LocalNotifications {
   /** Creates or renames the channels and action buttons. Call it first. */
   configureNotifications(labels: NotificationLabels): Promise<void>;
   displayNotification(notification: LocalNotification): Promise<void>;
-  /** Displays `notification` at `time`, even if the app is not running. */
+  /**
+   * Displays `notification` at `time`, even if the app is not running. Android
+   * delays it by up to an hour unless the user allows exact alarms.
+   */
   scheduleNotification(
     notification: LocalNotification,
     time: Date
@@ -65,7 +68,10 @@ export interface LocalNotifications {
 export interface ForegroundService {
   /** False on iOS, where both methods do nothing and background modes apply. */
   isSupported: boolean;
-  /** Starts the one service, or updates its notification and type. */
+  /**
+   * Starts the one service, or updates its notification and type. Ignores
+   * `notification.id`. Android 12 and later reject a start in the background.
+   */
   startService(
     notification: LocalNotification,
     options: { usesLocation: boolean }
