@@ -2,5 +2,6 @@
 
 pytest_plugins = [
     "tests.fixtures.application",
+    "tests.fixtures.outings",
     "tests.fixtures.users",
 ]

@@ -2,6 +2,8 @@
 
 from datetime import UTC, datetime, timedelta
 
+from sawa.adapters.mail import MailDeliveryError
+
 START_TIME = datetime(2027, 3, 1, 10, 0, tzinfo=UTC)
 
 
@@ -19,8 +21,11 @@ class FakeClock:
 class FakeMailer:
     def __init__(self):
         self.emails = []
+        self.is_available = True
 
     def send_email(self, email):
+        if not self.is_available:
+            raise MailDeliveryError("Connection refused")
         self.emails.append(email)
 
 

@@ -2,6 +2,8 @@
 
 from contextlib import contextmanager
 
+from fastapi import WebSocketDisconnect
+
 from sawa.services.events import publish_change
 from tests.factories.users import DEFAULT_DEVICE_NAME, build_auth_headers
 
@@ -22,6 +24,15 @@ def receive_event(socket, event_type):
     while (event := socket.receive_json())["type"] != event_type:
         pass
     return event
+
+
+def receive_close_code(socket):
+    """Skip any events, and return the code with which the server closes `socket`."""
+    try:
+        while True:
+            socket.receive_json()
+    except WebSocketDisconnect as disconnect:
+        return disconnect.code
 
 
 def drain_events(session, socket, user, event_type=None):

@@ -10,6 +10,7 @@ down_revision = None
 
 
 def upgrade() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
     op.create_table(
         "rate_counters",
         sa.Column("key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
@@ -63,6 +64,20 @@ def upgrade() -> None:
         sa.Column("added_dates", sa.ARRAY(sa.Date()), nullable=False),
         sa.Column("removed_dates", sa.ARRAY(sa.Date()), nullable=False),
         sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
+        "sign_in_challenges",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("locale", sa.Enum("EN", "FR", "AR", name="locale"), nullable=False),
+        sa.Column("code_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("next_send_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("session_id", sa.Uuid(), nullable=True),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_sign_in_challenges_email"), "sign_in_challenges", ["email"], unique=False
     )
     op.create_table(
         "stop_transfers",
@@ -160,6 +175,7 @@ def upgrade() -> None:
             sa.Enum("REQUESTED", "ACCEPTED", "BLOCKED", name="contactstate"),
             nullable=False,
         ),
+        sa.Column("is_withheld", sa.Boolean(), nullable=False),
         sa.Column("approved_by_parent", sa.Boolean(), nullable=False),
         sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.ForeignKeyConstraint(["contact_id"], ["users.id"], ondelete="CASCADE"),
@@ -172,6 +188,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("device_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("is_pending", sa.Boolean(), nullable=False),
         sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.Column("last_used_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
@@ -220,13 +237,44 @@ def upgrade() -> None:
             "state", sa.Enum("PLANNED", "ACTIVE", "ENDED", name="outingstate"), nullable=False
         ),
         sa.Column("ended_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("closes_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.ForeignKeyConstraint(
             ["organiser_id"],
             ["users.id"],
         ),
         sa.PrimaryKeyConstraint("id"),
     )
+    op.create_index(
+        "ix_outings_closes_at",
+        "outings",
+        ["closes_at"],
+        unique=False,
+        postgresql_where=sa.text("state <> 'ENDED'"),
+    )
     op.create_index(op.f("ix_outings_organiser_id"), "outings", ["organiser_id"], unique=False)
+    op.create_table(
+        "positions",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
+        sa.Column("accuracy_m", sa.Float(), nullable=False),
+        sa.Column("speed_mps", sa.Float(), nullable=True),
+        sa.Column("heading", sa.Float(), nullable=True),
+        sa.Column("at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("arrival_timers", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("estimate_lat", sa.Float(), nullable=True),
+        sa.Column("estimate_lng", sa.Float(), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id"),
+        prefixes=["UNLOGGED"],
+    )
+    op.create_table(
+        "profile_photos",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("jpeg", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id"),
+    )
     op.create_table(
         "user_settings",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -242,6 +290,64 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id"),
     )
     op.create_table(
+        "approvals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "CHILD_ACCOUNT",
+                "CHILD_DEVICE",
+                "CIRCLE_JOIN",
+                "CONTACT",
+                "OUTING",
+                name="approvalkind",
+            ),
+            nullable=False,
+        ),
+        sa.Column("circle_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("other_user_id", sa.Uuid(), nullable=True),
+        sa.Column("outing_id", sa.Uuid(), nullable=True),
+        sa.Column("session_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["circle_id"], ["circles.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["other_user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["outing_id"], ["outings.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["session_id"], ["device_sessions.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(op.f("ix_approvals_circle_id"), "approvals", ["circle_id"], unique=False)
+    op.create_index(
+        op.f("ix_approvals_other_user_id"), "approvals", ["other_user_id"], unique=False
+    )
+    op.create_index(op.f("ix_approvals_outing_id"), "approvals", ["outing_id"], unique=False)
+    op.create_index(op.f("ix_approvals_session_id"), "approvals", ["session_id"], unique=False)
+    op.create_index(op.f("ix_approvals_user_id"), "approvals", ["user_id"], unique=False)
+    op.create_table(
+        "child_invites",
+        sa.Column("code_digest", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("parent_id", sa.Uuid(), nullable=False),
+        sa.Column("circle_id", sa.Uuid(), nullable=False),
+        sa.Column("child_name", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("birth_year", sa.Integer(), nullable=True),
+        sa.Column("child_id", sa.Uuid(), nullable=True),
+        sa.Column("used_by", sa.Uuid(), nullable=True),
+        sa.Column("session_id", sa.Uuid(), nullable=True),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["child_id"], ["users.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["circle_id"], ["circles.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["parent_id"], ["users.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["used_by"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("code_digest"),
+    )
+    op.create_index(
+        op.f("ix_child_invites_circle_id"), "child_invites", ["circle_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_child_invites_parent_id"), "child_invites", ["parent_id"], unique=False
+    )
+    op.create_table(
         "circle_members",
         sa.Column("circle_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -252,6 +358,64 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("circle_id", "user_id"),
     )
     op.create_index(op.f("ix_circle_members_user_id"), "circle_members", ["user_id"], unique=False)
+    op.create_table(
+        "invite_codes",
+        sa.Column("code_digest", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("circle_id", sa.Uuid(), nullable=True),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["circle_id"], ["circles.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("code_digest"),
+    )
+    op.create_index(op.f("ix_invite_codes_circle_id"), "invite_codes", ["circle_id"], unique=False)
+    op.create_index(op.f("ix_invite_codes_owner_id"), "invite_codes", ["owner_id"], unique=False)
+    op.create_table(
+        "location_shares",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=True),
+        sa.Column("outing_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "share_mode", sa.Enum("TRIP", "M15", "H1", "CUSTOM", name="sharemode"), nullable=False
+        ),
+        sa.Column("audience", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("starts_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("ends_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("stopped_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("paused_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("is_interrupted", sa.Boolean(), nullable=False),
+        sa.Column("transit_line", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("transit_stops_remaining", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(["outing_id"], ["outings.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["session_id"], ["device_sessions.id"], ondelete="SET NULL"),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        "ix_location_shares_audience",
+        "location_shares",
+        ["audience"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_where=sa.text("stopped_at IS NULL"),
+    )
+    op.create_index(
+        "ix_location_shares_ends_at",
+        "location_shares",
+        ["ends_at"],
+        unique=False,
+        postgresql_where=sa.text("stopped_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_location_shares_outing_id"), "location_shares", ["outing_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_location_shares_session_id"), "location_shares", ["session_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_location_shares_user_id"), "location_shares", ["user_id"], unique=False
+    )
     op.create_table(
         "notification_receipts",
         sa.Column("notification_id", sa.Uuid(), nullable=False),
@@ -265,6 +429,22 @@ def upgrade() -> None:
         "notification_receipts",
         ["session_id"],
         unique=False,
+    )
+    op.create_table(
+        "outing_consents",
+        sa.Column("outing_id", sa.Uuid(), nullable=False),
+        sa.Column("child_id", sa.Uuid(), nullable=False),
+        sa.Column("outsider_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["child_id"], ["users.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["outing_id"], ["outings.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["outsider_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("outing_id", "child_id", "outsider_id"),
+    )
+    op.create_index(
+        op.f("ix_outing_consents_child_id"), "outing_consents", ["child_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_outing_consents_outsider_id"), "outing_consents", ["outsider_id"], unique=False
     )
     op.create_table(
         "participants",
@@ -282,6 +462,8 @@ def upgrade() -> None:
         sa.Column(
             "travel_mode", sa.Enum("DRIVE", "TRANSIT", "WALK", name="travelmode"), nullable=False
         ),
+        sa.Column("joined_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("departed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.ForeignKeyConstraint(["outing_id"], ["outings.id"], ondelete="CASCADE"),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("outing_id", "user_id"),

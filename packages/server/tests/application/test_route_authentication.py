@@ -9,8 +9,8 @@ from sawa.application import build_api
 from sawa.models.users import UserRole, UserStatus
 from tests.factories.users import build_auth_headers, create_user
 
-PUBLIC_OPERATIONS = set()
-PENDING_ACCOUNT_OPERATIONS = {"get_profile"}
+PUBLIC_OPERATIONS = {"request_sign_in_code", "sign_in_with_child_code", "sign_in_with_email"}
+PENDING_ACCOUNT_OPERATIONS = {"get_profile", "sign_out"}
 
 
 def list_routes(excluded_operations):

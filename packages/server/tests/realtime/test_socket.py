@@ -4,7 +4,6 @@ import asyncio
 from uuid import uuid4
 
 import pytest
-from fastapi import WebSocketDisconnect
 from sqlmodel import Session, text
 
 from sawa.database.event_channel import Delivery
@@ -15,13 +14,7 @@ from sawa.schemas.resources import ResourceName
 from sawa.services.authentication import TokenClaims
 from sawa.services.events import close_sockets, publish_change
 from tests.factories.users import build_device_session
-from tests.sockets import drain_events, open_socket, receive_event
-
-
-def receive_close_code(socket):
-    with pytest.raises(WebSocketDisconnect) as disconnect:
-        socket.receive_json()
-    return disconnect.value.code
+from tests.sockets import drain_events, open_socket, receive_close_code, receive_event
 
 
 def terminate_other_database_connections(session):

@@ -4,7 +4,9 @@ import asyncio
 from dataclasses import dataclass
 from typing import Protocol
 
+from aiosmtplib import SMTPException
 from fastapi_mail import ConnectionConfig, FastMail, MessageSchema, MessageType
+from fastapi_mail.errors import ConnectionErrors
 from pydantic import NameEmail
 
 from sawa.config.settings import Settings
@@ -19,8 +21,13 @@ class Email:
     body: str
 
 
+class MailDeliveryError(Exception):
+    """The mail server was unreachable or refused the message."""
+
+
 class Mailer(Protocol):
-    def send_email(self, email: Email) -> None: ...
+    def send_email(self, email: Email) -> None:
+        """Send `email`, or raise MailDeliveryError."""
 
 
 class SmtpMailer:
@@ -47,4 +54,10 @@ class SmtpMailer:
             body=email.body,
             subtype=MessageType.plain,
         )
-        asyncio.run(self._client.send_message(message))
+        try:
+            asyncio.run(self._client.send_message(message))
+        except ConnectionErrors as error:
+            raise MailDeliveryError(error.expression) from error
+        except SMTPException as error:
+            # The server's reply can quote the recipient's address.
+            raise MailDeliveryError(type(error).__name__) from None

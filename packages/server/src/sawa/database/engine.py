@@ -23,7 +23,7 @@ def create_database_engine(database_url: str) -> Engine:
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
             "options": (
-                "-c timezone=UTC "
+                "-c timezone=UTC -c jit=off "
                 f"-c idle_in_transaction_session_timeout={IDLE_TRANSACTION_TIMEOUT_SECONDS}s"
             ),
         },

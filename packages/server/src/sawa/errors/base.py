@@ -66,3 +66,13 @@ class UnavailableError(ApplicationError):
 
 class AccountPendingError(ForbiddenError):
     code = "account_pending"
+
+    def __init__(self) -> None:
+        super().__init__("The account or the device is waiting for a parent's approval")
+
+
+class LimitReachedError(ConflictError):
+    code = "limit_reached"
+
+    def __init__(self, counted_rows: str, max_count: int) -> None:
+        super().__init__(f"The {counted_rows} are limited to {max_count}", {"maxCount": max_count})

@@ -1,12 +1,16 @@
 """Database tables. Importing this package registers all of them with SQLModel's metadata."""
 
+from sawa.models import approvals as approvals
 from sawa.models import circles as circles
 from sawa.models import contacts as contacts
+from sawa.models import join_codes as join_codes
 from sawa.models import notifications as notifications
 from sawa.models import outings as outings
+from sawa.models import photos as photos
 from sawa.models import rate_counters as rate_counters
 from sawa.models import regions as regions
 from sawa.models import sessions as sessions
+from sawa.models import shares as shares
 from sawa.models import timetables as timetables
 from sawa.models import traffic as traffic
 from sawa.models import users as users

@@ -21,5 +21,7 @@ class Contact(SQLModel, table=True):
         primary_key=True, foreign_key="users.id", ondelete="CASCADE", index=True
     )
     state: ContactState
+    # A request to or from a child, until the parents approve it.
+    is_withheld: bool = False
     approved_by_parent: bool = False
     created_at: datetime

@@ -4,7 +4,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlmodel import Field, SQLModel
+from sqlmodel import Field, Index, SQLModel, text
 
 
 class OutingKind(StrEnum):
@@ -33,6 +33,13 @@ class ParticipantStatus(StrEnum):
     ARRIVED = auto()
 
 
+ATTENDING_STATUSES = (
+    ParticipantStatus.ACCEPTED,
+    ParticipantStatus.ON_THE_WAY,
+    ParticipantStatus.ARRIVED,
+)
+
+
 class TravelMode(StrEnum):
     DRIVE = auto()
     TRANSIT = auto()
@@ -41,6 +48,9 @@ class TravelMode(StrEnum):
 
 class Outing(SQLModel, table=True):
     __tablename__ = "outings"
+    __table_args__ = (
+        Index("ix_outings_closes_at", "closes_at", postgresql_where=text("state <> 'ENDED'")),
+    )
 
     id: UUID = Field(primary_key=True)
     organiser_id: UUID = Field(foreign_key="users.id", index=True)
@@ -54,6 +64,8 @@ class Outing(SQLModel, table=True):
     share_until: datetime | None = None
     state: OutingState = OutingState.PLANNED
     ended_at: datetime | None = None
+    # Nothing reopens the outing after this: 12 h after `start_at`, or when the organiser ends it.
+    closes_at: datetime
 
 
 class Participant(SQLModel, table=True):
@@ -67,3 +79,6 @@ class Participant(SQLModel, table=True):
     eta_seconds: int | None = None
     eta_updated_at: datetime | None = None
     travel_mode: TravelMode = TravelMode.DRIVE
+    # When the user was listed.
+    joined_at: datetime
+    departed_at: datetime | None = None

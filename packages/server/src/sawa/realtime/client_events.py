@@ -4,11 +4,12 @@ from uuid import UUID
 
 from pydantic import BaseModel, TypeAdapter, ValidationError
 
-from sawa.errors.base import PayloadTooLargeError
+from sawa.errors.base import AccountPendingError, PayloadTooLargeError
 from sawa.realtime.connections import Connection
 from sawa.realtime.gateway import Gateway
 from sawa.schemas.errors import build_invalid_input_error
 from sawa.schemas.events import ClientEvent, PingEvent, PongEvent
+from sawa.schemas.shares import PositionUpdateEvent
 
 MAX_FRAME_LENGTH = 32_768
 
@@ -41,3 +42,7 @@ async def handle_client_event(gateway: Gateway, connection: Connection, event: C
     match event:
         case PingEvent():
             connection.send_event(PongEvent(server_time=now))
+        case _ if connection.is_pending:
+            raise AccountPendingError
+        case PositionUpdateEvent():
+            gateway.position_batcher.add_fix(connection.claims.session_id, event)

@@ -19,12 +19,14 @@ class CloseCode(IntEnum):
 class Connection:
     def __init__(self, claims: TokenClaims) -> None:
         self.claims = claims
+        self.is_pending = False
         self.outgoing_frames: asyncio.Queue[str] = asyncio.Queue(MAX_QUEUED_FRAMES)
         self.close_code: asyncio.Future[CloseCode] = asyncio.Future()
 
     @property
-    def recipient_ids(self) -> tuple[str, str]:
-        return str(self.claims.user_id), str(self.claims.session_id)
+    def recipient_ids(self) -> list[str]:
+        session_id, user_id = str(self.claims.session_id), str(self.claims.user_id)
+        return [session_id] if self.is_pending else [session_id, user_id]
 
     def send_frame(self, frame: str) -> None:
         """Queue `frame`. A client that has stopped reading is closed and resynchronises later."""
@@ -54,6 +56,16 @@ class ConnectionRegistry:
             self._by_recipient_id[recipient_id].remove(connection)
             if not self._by_recipient_id[recipient_id]:
                 del self._by_recipient_id[recipient_id]
+
+    def restrict_pending_connection(self, connection: Connection) -> None:
+        """Keep the user's events from a device that no parent has approved."""
+        self.remove_connection(connection)
+        connection.is_pending = True
+        self.add_connection(connection)
+        # Frames that were queued during authentication may be the user's.
+        if not connection.outgoing_frames.empty():
+            connection.outgoing_frames = asyncio.Queue()
+            connection.request_close(CloseCode.TRY_AGAIN_LATER)
 
     def dispatch_delivery(self, delivery: Delivery) -> None:
         for recipient_id in delivery.recipient_ids:

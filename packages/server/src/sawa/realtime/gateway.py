@@ -11,6 +11,7 @@ from sqlmodel import Session
 from sawa.database.engine import MAX_CONCURRENT_REQUEST_TRANSACTIONS, open_transaction
 from sawa.realtime.connections import ConnectionRegistry
 from sawa.realtime.event_listener import EventListener
+from sawa.realtime.position_batcher import PositionBatcher
 from sawa.realtime.routing_pool import RoutingPool
 from sawa.runtime import Runtime
 
@@ -20,6 +21,7 @@ class Gateway:
         self.runtime = runtime
         self.registry = ConnectionRegistry()
         self.listener = EventListener(runtime.engine.url, self.registry)
+        self.position_batcher = PositionBatcher(runtime, self.registry)
         self.routing_pool = RoutingPool(runtime.router)
         # Requests wait here, not in threads: threads that wait for a pooled connection
         # would starve the requests that hold one.
@@ -28,7 +30,10 @@ class Gateway:
     @asynccontextmanager
     async def run_background_tasks(self) -> AsyncIterator[None]:
         async with asyncio.TaskGroup() as task_group:
-            tasks = [task_group.create_task(self.listener.run_forever())]
+            tasks = [
+                task_group.create_task(self.listener.run_forever()),
+                task_group.create_task(self.position_batcher.run_forever()),
+            ]
             yield
             for task in tasks:
                 task.cancel()

@@ -16,7 +16,12 @@ from sawa.realtime.gateway import Gateway
 from sawa.realtime.token_bucket import TokenBucket
 from sawa.schemas.errors import ErrorBody
 from sawa.schemas.events import ReadyEvent, RefusalEvent, ServerEvent
-from sawa.services.authentication import TokenClaims, authenticate_caller, decode_session_token
+from sawa.services.authentication import (
+    Caller,
+    TokenClaims,
+    authenticate_caller,
+    decode_session_token,
+)
 from sawa.services.notifications import list_unconfirmed_notifications
 
 MAX_FRAME_BURST = 60
@@ -51,7 +56,9 @@ async def run_connection(
     tasks: list[asyncio.Task[None]] = []
     try:
         now = gateway.runtime.clock.get_time()
-        notifications = await gateway.call_service(load_backlog, connection.claims, now)
+        caller, notifications = await gateway.call_service(load_backlog, connection.claims, now)
+        if caller.is_pending:
+            gateway.registry.restrict_pending_connection(connection)
         initial_events = [ReadyEvent(server_time=gateway.runtime.clock.get_time()), *notifications]
         tasks.append(asyncio.create_task(write_frames(websocket, connection, initial_events)))
         tasks.append(asyncio.create_task(read_frames(gateway, websocket, connection)))
@@ -66,9 +73,13 @@ async def run_connection(
             task.cancel()
 
 
-def load_backlog(session: Session, claims: TokenClaims, now: datetime) -> list[ServerEvent]:
+def load_backlog(
+    session: Session, claims: TokenClaims, now: datetime
+) -> tuple[Caller, list[ServerEvent]]:
     caller = authenticate_caller(session, claims, now)
-    return list(list_unconfirmed_notifications(session, caller, now))
+    if caller.is_pending:
+        return caller, []
+    return caller, list(list_unconfirmed_notifications(session, caller, now))
 
 
 async def write_frames(

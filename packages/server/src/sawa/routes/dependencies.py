@@ -7,14 +7,20 @@ from typing import Annotated
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from pydantic import SecretStr
 from sqlmodel import Session
 
 from sawa.database.engine import open_transaction
 from sawa.errors.base import AccountPendingError
-from sawa.models.users import User, UserStatus
+from sawa.models.users import User
 from sawa.realtime.gateway import Gateway
 from sawa.runtime import Runtime
-from sawa.services.authentication import Caller, authenticate_caller, decode_session_token
+from sawa.services.authentication import (
+    Caller,
+    TokenClaims,
+    authenticate_caller,
+    decode_session_token,
+)
 
 
 async def get_gateway(connection: HTTPConnection) -> Gateway:
@@ -39,6 +45,13 @@ async def get_current_time(runtime: RuntimeDep) -> datetime:
 NowDep = Annotated[datetime, Depends(get_current_time)]
 
 
+async def get_secret_key(runtime: RuntimeDep) -> SecretStr:
+    return runtime.settings.secret_key
+
+
+SecretKeyDep = Annotated[SecretStr, Depends(get_secret_key)]
+
+
 async def acquire_transaction_slot(gateway: GatewayDep) -> AsyncIterator[None]:
     async with gateway.transaction_semaphore:
         yield
@@ -56,16 +69,19 @@ def open_request_session(
 SessionDep = Annotated[Session, Depends(open_request_session, scope="function")]
 
 
-def get_caller(
+async def get_token_claims(
     credentials: Annotated[
         HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
     ],
-    session: SessionDep,
-    runtime: RuntimeDep,
-    now: NowDep,
-) -> Caller:
-    token = credentials.credentials if credentials else ""
-    claims = decode_session_token(token, runtime.settings.secret_key)
+    secret_key: SecretKeyDep,
+) -> TokenClaims:
+    return decode_session_token(credentials.credentials if credentials else "", secret_key)
+
+
+ClaimsDep = Annotated[TokenClaims, Depends(get_token_claims)]
+
+
+def get_caller(claims: ClaimsDep, session: SessionDep, now: NowDep) -> Caller:
     return authenticate_caller(session, claims, now)
 
 
@@ -73,8 +89,8 @@ PendingOrActiveCallerDep = Annotated[Caller, Depends(get_caller)]
 
 
 async def get_active_caller(caller: PendingOrActiveCallerDep) -> Caller:
-    if caller.user.status != UserStatus.ACTIVE:
-        raise AccountPendingError("The account is waiting for a parent's approval")
+    if caller.is_pending:
+        raise AccountPendingError
     return caller
 
 
@@ -86,3 +102,11 @@ async def get_active_user(caller: CallerDep) -> User:
 
 
 UserDep = Annotated[User, Depends(get_active_user)]
+
+
+async def get_detached_caller(claims: ClaimsDep, gateway: GatewayDep, now: NowDep) -> Caller:
+    return await get_active_caller(await gateway.call_service(authenticate_caller, claims, now))
+
+
+# For a route that opens its own transactions: this one has ended when the route starts.
+DetachedCallerDep = Annotated[Caller, Depends(get_detached_caller)]

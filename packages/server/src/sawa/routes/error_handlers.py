@@ -7,12 +7,14 @@ from http import HTTPStatus
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import IntegrityError, OperationalError
+from sqlalchemy.orm.exc import StaleDataError
 from starlette.exceptions import HTTPException
 
 from sawa.errors.base import (
     ApplicationError,
     BadRequestError,
+    ConflictError,
     NotFoundError,
     PayloadTooLargeError,
     UnavailableError,
@@ -47,6 +49,11 @@ def register_error_handlers(app: FastAPI) -> None:
         code = FRAMEWORK_ERROR_CODES.get(error.status_code, BadRequestError.code)
         body = ErrorBody(code=code, params={}, detail=error.detail)
         return JSONResponse(body.model_dump(), error.status_code, error.headers)
+
+    @app.exception_handler(IntegrityError)
+    @app.exception_handler(StaleDataError)
+    async def handle_write_conflict(_request: Request, _error: Exception) -> JSONResponse:
+        return build_error_response(ConflictError("A concurrent request changed the same rows"))
 
     @app.exception_handler(OperationalError)
     async def handle_database_error(_request: Request, error: OperationalError) -> JSONResponse:

@@ -1,15 +1,45 @@
-"""The caller's own profile."""
+"""The caller's own profile and account."""
 
-from fastapi import APIRouter
+from http import HTTPStatus
 
-from sawa.routes.dependencies import PendingOrActiveCallerDep
+from fastapi import APIRouter, UploadFile
+
+from sawa.routes.dependencies import (
+    CallerDep,
+    NowDep,
+    PendingOrActiveCallerDep,
+    SessionDep,
+    UserDep,
+)
 from sawa.schemas.resources import ResourceName
-from sawa.schemas.users import ProfileResponse
-from sawa.services import profiles
+from sawa.schemas.users import ProfileResponse, ProfileUpdateRequest
+from sawa.services import account_deletion, photos, profiles
 
-router = APIRouter(tags=[ResourceName.PROFILE])
+router = APIRouter(prefix="/me", tags=[ResourceName.PROFILE])
 
 
-@router.get("/me")
-def get_profile(caller: PendingOrActiveCallerDep) -> ProfileResponse:
-    return profiles.build_profile(caller.user)
+@router.get("")
+async def get_profile(caller: PendingOrActiveCallerDep) -> ProfileResponse:
+    return profiles.build_profile(caller)
+
+
+@router.patch("")
+def update_profile(
+    request: ProfileUpdateRequest, session: SessionDep, caller: CallerDep
+) -> ProfileResponse:
+    return profiles.update_profile(session, caller, request)
+
+
+@router.delete("", status_code=HTTPStatus.NO_CONTENT)
+def delete_account(session: SessionDep, user: UserDep, now: NowDep) -> None:
+    account_deletion.delete_own_account(session, user, now)
+
+
+@router.put("/photo", status_code=HTTPStatus.NO_CONTENT)
+def upload_photo(photo: UploadFile, session: SessionDep, user: UserDep, now: NowDep) -> None:
+    photos.save_photo(session, user, photo.file, now)
+
+
+@router.delete("/photo", status_code=HTTPStatus.NO_CONTENT)
+def delete_photo(session: SessionDep, user: UserDep) -> None:
+    photos.delete_photo(session, user)

@@ -10,6 +10,7 @@ from sawa.schemas.base import ApiModel
 from sawa.schemas.errors import ErrorBody
 from sawa.schemas.notifications import NotificationResponse
 from sawa.schemas.resources import ResourceName
+from sawa.schemas.shares import EtaEvent, PositionEvent, PositionUpdateEvent
 
 
 class PingEvent(ApiModel):
@@ -52,14 +53,16 @@ class RefusalEvent(ApiModel):
 
 
 type ClientEvent = Annotated[
-    PingEvent,
+    PingEvent | PositionUpdateEvent,
     Field(discriminator="type"),
 ]
 
 type ServerEvent = Annotated[
-    NotificationEvent
+    EtaEvent
+    | NotificationEvent
     | NotificationWithdrawnEvent
     | PongEvent
+    | PositionEvent
     | ReadyEvent
     | RefusalEvent
     | ResourceChangedEvent,

@@ -7,12 +7,21 @@ from uuid import UUID
 from pydantic import Field
 
 from sawa.schemas.base import ApiModel
+from sawa.schemas.circles import ApprovalRequestedNotification, CircleJoinedNotification
 from sawa.schemas.contacts import ContactAcceptedNotification, ContactRequestedNotification
+from sawa.schemas.outings import OutingNotification
+from sawa.schemas.shares import ArrivalNotification, TripStartedNotification
 
 MAX_CONFIRMATION_COUNT = 200
 
 type NotificationContent = Annotated[
-    ContactAcceptedNotification | ContactRequestedNotification,
+    ApprovalRequestedNotification
+    | ArrivalNotification
+    | CircleJoinedNotification
+    | ContactAcceptedNotification
+    | ContactRequestedNotification
+    | OutingNotification
+    | TripStartedNotification,
     Field(discriminator="type"),
 ]
 

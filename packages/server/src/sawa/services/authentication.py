@@ -9,8 +9,9 @@ from pydantic import SecretStr
 from sqlmodel import Session, select
 
 from sawa.errors.base import UnauthenticatedError
+from sawa.helpers.digests import compute_keyed_digest
 from sawa.models.sessions import DeviceSession
-from sawa.models.users import User
+from sawa.models.users import User, UserStatus
 
 TOKEN_ALGORITHM = "HS256"
 SESSION_IDLE_TIMEOUT = timedelta(days=90)
@@ -28,17 +29,18 @@ class TokenClaims:
 class Caller:
     user: User
     session_id: UUID
+    # The account or this device waits for a parent's approval.
+    is_pending: bool
 
 
-def issue_session_token(
-    session: Session, user: User, device_name: str, secret_key: SecretStr, now: datetime
-) -> str:
-    """Create a device session for `user` and return its bearer token."""
-    device_session = DeviceSession(
-        user_id=user.id, device_name=device_name, created_at=now, last_used_at=now
-    )
-    session.add(device_session)
-    return encode_session_token(device_session, secret_key)
+def build_caller(user: User, device_session: DeviceSession) -> Caller:
+    is_pending = device_session.is_pending or user.status != UserStatus.ACTIVE
+    return Caller(user=user, session_id=device_session.id, is_pending=is_pending)
+
+
+def derive_session_id(secret_key: SecretStr, code_id: UUID | str, request_id: UUID) -> UUID:
+    """Return the same id for each retry of one sign-in request."""
+    return UUID(compute_keyed_digest(secret_key, "session_id", f"{code_id}:{request_id}")[:32])
 
 
 def encode_session_token(device_session: DeviceSession, secret_key: SecretStr) -> str:
@@ -68,4 +70,4 @@ def authenticate_caller(session: Session, claims: TokenClaims, now: datetime) ->
     device_session, user = row
     if now - device_session.last_used_at > LAST_USED_RESOLUTION:
         device_session.last_used_at = now
-    return Caller(user=user, session_id=device_session.id)
+    return build_caller(user, device_session)

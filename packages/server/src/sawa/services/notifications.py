@@ -4,6 +4,7 @@ from collections.abc import Collection
 from datetime import datetime, timedelta
 from uuid import UUID
 
+from sqlalchemy import ColumnElement
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session, col, delete, exists, literal, or_, select
 
@@ -54,23 +55,39 @@ def notify_users(
     )
 
 
+def withdraw_matching_notifications(session: Session, *conditions: ColumnElement[bool]) -> None:
+    """Delete obsolete notifications and remove them from connected phones."""
+    statement = delete(Notification).where(*conditions)
+    rows = session.exec(statement.returning(col(Notification.id), col(Notification.user_id)))
+    publish_events(
+        session,
+        [([row.user_id], NotificationWithdrawnEvent(notification_id=row.id)) for row in rows],
+    )
+
+
 def withdraw_notifications(
     session: Session,
     notification_type: str,
     subject_id: UUID,
     recipient_ids: Collection[UUID] | None = None,
 ) -> None:
-    """Delete obsolete notifications and remove them from connected phones."""
-    statement = delete(Notification).where(
-        col(Notification.type) == notification_type, col(Notification.subject_id) == subject_id
-    )
+    conditions = [
+        col(Notification.type) == notification_type,
+        col(Notification.subject_id) == subject_id,
+    ]
     if recipient_ids is not None:
-        statement = statement.where(col(Notification.user_id).in_(recipient_ids))
-    rows = session.exec(statement.returning(col(Notification.id), col(Notification.user_id)))
-    publish_events(
-        session,
-        [([row.user_id], NotificationWithdrawnEvent(notification_id=row.id)) for row in rows],
-    )
+        conditions.append(col(Notification.user_id).in_(recipient_ids))
+    withdraw_matching_notifications(session, *conditions)
+
+
+def withdraw_notifications_between(
+    session: Session, user_id: UUID, other_ids: Collection[UUID]
+) -> None:
+    """Withdraw what `user_id` and `other_ids` have caused each other to be sent."""
+    actor_id, recipient_id = col(Notification.actor_id), col(Notification.user_id)
+    is_from_user = (actor_id == user_id) & recipient_id.in_(other_ids)
+    is_to_user = (recipient_id == user_id) & actor_id.in_(other_ids)
+    withdraw_matching_notifications(session, is_from_user | is_to_user)
 
 
 def list_unconfirmed_notifications(

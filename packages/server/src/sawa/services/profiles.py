@@ -1,9 +1,22 @@
-"""Creates accounts, and reads and changes the caller's own profile."""
+"""Creates accounts, and reads and changes the caller's own profile and settings."""
 
+from uuid import UUID
+
+import phonenumbers
 from sqlmodel import Session
 
-from sawa.models.users import User, UserSettings
-from sawa.schemas.users import ProfileResponse
+from sawa.errors.accounts import InvalidPhoneError, ProfileIncompleteError
+from sawa.models.users import User, UserSettings, UserStatus
+from sawa.schemas.resources import ResourceName
+from sawa.schemas.users import (
+    ProfileResponse,
+    ProfileUpdateRequest,
+    SettingsResponse,
+    SettingsUpdateRequest,
+)
+from sawa.services.authentication import Caller
+from sawa.services.events import publish_change
+from sawa.services.relationships import find_related_user_ids
 from sawa.services.user_summaries import build_photo_url
 
 
@@ -15,5 +28,61 @@ def register_user(session: Session, user: User) -> User:
     return user
 
 
-def build_profile(user: User) -> ProfileResponse:
-    return ProfileResponse(**user.model_dump(), photo_url=build_photo_url(user))
+def require_display_name(user: User) -> str:
+    if user.display_name is None:
+        raise ProfileIncompleteError("Set displayName with PATCH /me first")
+    return user.display_name
+
+
+def build_profile(caller: Caller) -> ProfileResponse:
+    profile = ProfileResponse(**caller.user.model_dump(), photo_url=build_photo_url(caller.user))
+    if caller.is_pending:
+        profile.status = UserStatus.PENDING_APPROVAL
+        profile.phone = profile.photo_url = None
+    return profile
+
+
+def parse_phone_number(typed_number: str, country_code: str | None) -> str:
+    """Return `typed_number` in E.164 form."""
+    # A number pasted from a contacts app is wrapped in invisible direction marks.
+    visible_text = "".join(filter(str.isprintable, typed_number))
+    try:
+        number = phonenumbers.parse(visible_text, country_code)
+    except phonenumbers.NumberParseException as error:
+        raise InvalidPhoneError(f"phone: {error}") from None
+    if not phonenumbers.is_valid_number(number):
+        raise InvalidPhoneError(f"phone is not a number of calling code +{number.country_code}")
+    return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
+
+
+def publish_profile_change(session: Session, user_id: UUID) -> None:
+    """Any resource can show a user's name and photo."""
+    publish_change(session, find_related_user_ids(session, user_id) | {user_id}, *ResourceName)
+
+
+def update_profile(
+    session: Session, caller: Caller, request: ProfileUpdateRequest
+) -> ProfileResponse:
+    user = caller.user
+    if request.phone == "":
+        user.phone = None
+    elif request.phone is not None:
+        user.phone = parse_phone_number(request.phone, request.country_code)
+    user.display_name = request.display_name or user.display_name
+    user.locale = request.locale or user.locale
+    if request.display_name is not None or request.phone is not None:
+        publish_profile_change(session, user.id)
+    return build_profile(caller)
+
+
+def get_settings(session: Session, user: User) -> SettingsResponse:
+    return SettingsResponse.model_validate(session.get_one(UserSettings, user.id))
+
+
+def update_settings(
+    session: Session, user: User, request: SettingsUpdateRequest
+) -> SettingsResponse:
+    settings = session.get_one(UserSettings, user.id)
+    settings.sqlmodel_update(request.model_dump(by_alias=False, exclude_none=True))
+    publish_change(session, [user.id], ResourceName.SETTINGS)
+    return SettingsResponse.model_validate(settings)

@@ -19,10 +19,10 @@ class RateLimit:
     window: timedelta
 
 
-def enforce_rate_limit(
+def increment_rate_counter(
     session: Session, limit: RateLimit, subject: UUID | str, now: datetime
-) -> None:
-    """Count one request by `subject`, and raise RateLimitedError past `limit.max_count`.
+) -> tuple[int, datetime]:
+    """Count one request by `subject`, and return the window's count and end.
 
     The count commits in its own transaction, so that a refusal does not roll it back.
     `subject` is stored: pass the keyed digest of an email or IP address.
@@ -43,6 +43,13 @@ def enforce_rate_limit(
     )
     with session.get_bind().engine.begin() as connection:
         request_count, resets_at = connection.execute(statement).one()
+    return request_count, resets_at
+
+
+def enforce_rate_limit(
+    session: Session, limit: RateLimit, subject: UUID | str, now: datetime
+) -> None:
+    request_count, resets_at = increment_rate_counter(session, limit, subject, now)
     if request_count > limit.max_count:
         raise RateLimitedError(
             f"{limit.name} allows {limit.max_count} requests per {limit.window}",

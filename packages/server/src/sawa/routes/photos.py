@@ -1,0 +1,24 @@
+"""Other users' profile photos."""
+
+from http import HTTPStatus
+from uuid import UUID
+
+from fastapi import APIRouter, Response
+
+from sawa.routes.dependencies import SessionDep, UserDep
+from sawa.services import photos
+
+# A photo's URL changes with each upload.
+CACHE_HEADERS = {"Cache-Control": "private, max-age=86400"}
+
+router = APIRouter()
+
+
+@router.get(
+    "/users/{user_id}/photo",
+    response_class=Response,
+    responses={HTTPStatus.OK.value: {"content": {"image/jpeg": {}}}},
+)
+def get_photo(user_id: UUID, session: SessionDep, user: UserDep) -> Response:
+    jpeg = photos.read_photo(session, user, user_id)
+    return Response(jpeg, media_type="image/jpeg", headers=CACHE_HEADERS)

@@ -1,0 +1,67 @@
+"""Deletes an account. Only an empty user row stays, which outings and errands point to."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlmodel import Session, SQLModel, col, delete, func, select, update
+
+from sawa.models.approvals import Approval
+from sawa.models.outings import Outing, Participant
+from sawa.models.sessions import SignInChallenge
+from sawa.models.shares import LocationShare
+from sawa.models.users import User, UserStatus
+from sawa.services.approvals.requests import delete_approvals
+from sawa.services.authentication import Caller
+from sawa.services.circles.access import find_circle_ids, require_adult
+from sawa.services.circles.removal import end_membership
+from sawa.services.device_sessions import revoke_session, revoke_sessions
+from sawa.services.outings.participation import remove_participant
+from sawa.services.profiles import publish_profile_change
+from sawa.services.shares.lock import acquire_sharing_lock
+
+
+def delete_owned_rows(session: Session, user_id: UUID) -> None:
+    """Delete what deleting the user row would cascade to, in every table."""
+    for table in reversed(SQLModel.metadata.sorted_tables):
+        for foreign_key in table.foreign_keys:
+            if foreign_key.target_fullname == "users.id" and foreign_key.ondelete == "CASCADE":
+                session.exec(delete(table).where(foreign_key.parent == user_id))
+
+
+def erase_account(session: Session, user: User, now: datetime) -> None:
+    acquire_sharing_lock(session)
+    publish_profile_change(session, user.id)
+    revoke_sessions(session, user.id, now)
+    organised_outing_ids = select(Outing.id).where(Outing.organiser_id == user.id)
+    delete_approvals(session, col(Approval.outing_id).in_(organised_outing_ids))
+    delete_approvals(
+        session, (col(Approval.user_id) == user.id) | (col(Approval.other_user_id) == user.id)
+    )
+    for participant in session.exec(select(Participant).filter_by(user_id=user.id)).all():
+        remove_participant(session, participant, now)
+    session.exec(
+        update(LocationShare)
+        .where(col(LocationShare.audience).contains([user.id]))
+        .values(audience=func.array_remove(LocationShare.audience, user.id))
+    )
+    session.exec(delete(SignInChallenge).filter_by(email=user.email))
+    delete_owned_rows(session, user.id)
+    user.sqlmodel_update(User(id=user.id, status=UserStatus.DELETED, created_at=now))
+
+
+def delete_own_account(session: Session, user: User, now: datetime) -> None:
+    """Refuse a child, whose parent decides, and a parent whose children remain."""
+    require_adult(user)
+    acquire_sharing_lock(session)
+    for circle_id in find_circle_ids(session, user.id):
+        end_membership(session, circle_id, user.id, now)
+    erase_account(session, user, now)
+
+
+def sign_out(session: Session, caller: Caller, now: datetime) -> None:
+    """Revoke the caller's session. An unapproved child could never return, so is erased."""
+    acquire_sharing_lock(session)
+    if caller.user.status == UserStatus.PENDING_APPROVAL:
+        erase_account(session, caller.user, now)
+    else:
+        revoke_session(session, caller.user.id, caller.session_id, now)

@@ -1,0 +1,60 @@
+"""Blocks and unblocks a user. Visibility and invitation rules read the block in both directions."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlmodel import Session, col, delete, select, tuple_
+
+from sawa.errors.base import NotFoundError
+from sawa.errors.circles import CircleMemberBlockError
+from sawa.models.approvals import Approval
+from sawa.models.contacts import Contact, ContactState
+from sawa.models.outings import Outing
+from sawa.schemas.contacts import BlockRequest
+from sawa.services.approvals.requests import delete_approvals
+from sawa.services.circles.access import find_circle_ids
+from sawa.services.circles.removal import end_membership
+from sawa.services.contacts import CONTACT_RESOURCES, remove_contact
+from sawa.services.events import publish_change
+from sawa.services.notifications import withdraw_notifications_between
+from sawa.services.relationships import find_related_user_ids
+from sawa.services.shares.lifecycle import SHARE_RESOURCES
+from sawa.services.shares.lock import acquire_sharing_lock
+
+
+def cancel_withheld_invitations(session: Session, first_id: UUID, second_id: UUID) -> None:
+    organiser_id = select(Outing.organiser_id).where(Outing.id == Approval.outing_id)
+    invitation = tuple_(organiser_id.scalar_subquery(), col(Approval.other_user_id))
+    delete_approvals(
+        session,
+        col(Approval.other_user_id).in_([first_id, second_id]),
+        invitation.in_([(first_id, second_id), (second_id, first_id)]),
+    )
+
+
+def block_user(
+    session: Session, user_id: UUID, other_id: UUID, request: BlockRequest, now: datetime
+) -> None:
+    acquire_sharing_lock(session)
+    if other_id not in find_related_user_ids(session, user_id):
+        raise NotFoundError(f"User {other_id} is unknown to the caller")
+    shared_circle_ids = find_circle_ids(session, user_id) & find_circle_ids(session, other_id)
+    if shared_circle_ids and not request.leave_shared_circles:
+        raise CircleMemberBlockError(f"User {other_id} shares a circle; set leaveSharedCircles")
+    for circle_id in shared_circle_ids:
+        end_membership(session, circle_id, user_id, now)
+    remove_contact(session, user_id, other_id)
+    session.merge(
+        Contact(owner_id=user_id, contact_id=other_id, state=ContactState.BLOCKED, created_at=now)
+    )
+    cancel_withheld_invitations(session, user_id, other_id)
+    withdraw_notifications_between(session, user_id, [other_id])
+    publish_change(session, [user_id, other_id], *SHARE_RESOURCES)
+
+
+def unblock_user(session: Session, user_id: UUID, other_id: UUID) -> None:
+    result = session.exec(
+        delete(Contact).filter_by(owner_id=user_id, contact_id=other_id, state=ContactState.BLOCKED)
+    )
+    if result.rowcount:
+        publish_change(session, [user_id, other_id], *CONTACT_RESOURCES, *SHARE_RESOURCES)

@@ -1,0 +1,72 @@
+"""What parents do to a child's account: approve a phone, sign it out, reassign or delete."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlmodel import Session, col, delete
+
+from sawa.errors.base import NotFoundError
+from sawa.models.circles import CircleRole
+from sawa.models.join_codes import ChildInvite
+from sawa.models.sessions import DeviceSession
+from sawa.models.users import User, UserRole, UserStatus
+from sawa.schemas.resources import ResourceName
+from sawa.services.account_deletion import erase_account
+from sawa.services.circles.access import get_child_circle_id, require_parent
+from sawa.services.circles.membership import add_member, publish_circle_change
+from sawa.services.device_sessions import revoke_sessions
+from sawa.services.events import publish_change
+from sawa.services.relationships import find_parent_ids
+from sawa.services.shares.lock import acquire_sharing_lock
+
+
+def get_own_child(session: Session, parent_id: UUID, child_id: UUID) -> User:
+    child = session.get(User, child_id)
+    if child is None or child.parent_id != parent_id:
+        raise NotFoundError(f"User {child_id} is not the caller's child")
+    return child
+
+
+def get_circle_child(session: Session, parent_id: UUID, child_id: UUID) -> User:
+    """Return a child of any circle in which `parent_id` is a parent."""
+    child = session.get(User, child_id)
+    if not (
+        child and child.role == UserRole.CHILD and parent_id in find_parent_ids(session, child_id)
+    ):
+        raise NotFoundError(f"User {child_id} is not a child of a circle that the caller parents")
+    return child
+
+
+def approve_child_device(
+    session: Session, child: User, circle_id: UUID, session_id: UUID, now: datetime
+) -> None:
+    """Make `session_id` the child's only session, and activate the account if it is new."""
+    revoke_sessions(session, child.id, now, col(DeviceSession.id) != session_id)
+    session.get_one(DeviceSession, session_id).is_pending = False
+    if child.status == UserStatus.PENDING_APPROVAL:
+        child.status = UserStatus.ACTIVE
+        add_member(session, circle_id, child.id, CircleRole.CHILD, now)
+    publish_change(session, [session_id], ResourceName.PROFILE)
+
+
+def revoke_child_sessions(session: Session, parent_id: UUID, child_id: UUID, now: datetime) -> None:
+    revoke_sessions(session, get_circle_child(session, parent_id, child_id).id, now)
+
+
+def reassign_child(session: Session, parent_id: UUID, child_id: UUID, new_parent_id: UUID) -> None:
+    acquire_sharing_lock(session)
+    if get_circle_child(session, parent_id, child_id).parent_id == new_parent_id:
+        return
+    child = get_own_child(session, parent_id, child_id)
+    circle_id = get_child_circle_id(session, child_id)
+    require_parent(session, circle_id, new_parent_id)
+    child.parent_id = new_parent_id
+    session.exec(delete(ChildInvite).filter_by(child_id=child_id))
+    publish_circle_change(session, circle_id)
+
+
+def delete_child(session: Session, parent_id: UUID, child_id: UUID, now: datetime) -> None:
+    acquire_sharing_lock(session)
+    user = session.get(User, child_id)
+    if user is None or user.status != UserStatus.DELETED:
+        erase_account(session, get_own_child(session, parent_id, child_id), now)

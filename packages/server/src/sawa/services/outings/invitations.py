@@ -1,0 +1,83 @@
+"""Checks who may be invited, and lists invitees in an outing."""
+
+from collections.abc import Collection
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlmodel import Session, col, select
+
+from sawa.errors.base import LimitReachedError
+from sawa.errors.circles import ChildRestrictedError
+from sawa.errors.outings import InviteNotAllowedError
+from sawa.models.outings import Outing, Participant, ParticipantStatus
+from sawa.models.users import InvitePolicy, User, UserRole, UserSettings
+from sawa.schemas.outings import MAX_PARTICIPANT_COUNT
+from sawa.services.outings.access import (
+    find_participant_ids,
+    lock_organised_outing,
+    publish_outing_change,
+    require_not_closed,
+)
+from sawa.services.outings.child_consent import request_consents
+from sawa.services.outings.notifications import notify_from_organiser
+from sawa.services.rate_limits import RateLimit, enforce_rate_limit
+from sawa.services.relationships import find_circle_peer_ids, find_contact_ids
+
+INVITATION_LIMIT = RateLimit("outing_invitations", 60, timedelta(hours=1))
+
+
+def load_invitees(session: Session, organiser: User, invitee_ids: set[UUID]) -> list[User]:
+    """Return the invitees, adults first, or refuse the whole list if one may not be invited."""
+    outsider_ids = invitee_ids - find_circle_peer_ids(session, organiser.id)
+    if outsider_ids and organiser.role == UserRole.CHILD:
+        raise ChildRestrictedError("A child can invite circle members only")
+    if not outsider_ids <= find_contact_ids(session, organiser.id):
+        raise InviteNotAllowedError("inviteeIds holds a user who is not a contact or in a circle")
+    rows = session.exec(
+        select(User, UserSettings.invite_policy)
+        .join(UserSettings)
+        .where(col(User.id).in_(invitee_ids))
+        # A child's parent then decides once, on the whole list.
+        .order_by(col(User.role) == UserRole.CHILD)
+    ).all()
+    for invitee, invite_policy in rows:
+        if invitee.id in outsider_ids and invite_policy == InvitePolicy.CIRCLE:
+            raise InviteNotAllowedError(
+                f"User {invitee.id} has invitePolicy circle", {"name": invitee.display_name or ""}
+            )
+    return [invitee for invitee, _invite_policy in rows]
+
+
+def admit_invitee(session: Session, outing: Outing, invitee_id: UUID, now: datetime) -> None:
+    """List and notify `invitee_id`, unless a parent has to approve that first."""
+    participant_ids = find_participant_ids(session, outing.id)
+    if invitee_id in participant_ids:
+        return
+    if len(participant_ids) >= MAX_PARTICIPANT_COUNT:
+        raise LimitReachedError("participants of an outing", MAX_PARTICIPANT_COUNT)
+    if request_consents(session, outing, invitee_id, now):
+        return
+    session.add(
+        Participant(
+            outing_id=outing.id, user_id=invitee_id, status=ParticipantStatus.INVITED, joined_at=now
+        )
+    )
+    notify_from_organiser(session, outing, [invitee_id], "outing_invitation", now)
+
+
+def add_invitees(
+    session: Session, outing: Outing, organiser: User, invitee_ids: Collection[UUID], now: datetime
+) -> None:
+    new_ids = set(invitee_ids) - find_participant_ids(session, outing.id)
+    for invitee in load_invitees(session, organiser, new_ids):
+        admit_invitee(session, outing, invitee.id, now)
+    publish_outing_change(session, outing.id)
+
+
+def invite_users(
+    session: Session, user: User, outing_id: UUID, invitee_ids: Collection[UUID], now: datetime
+) -> None:
+    enforce_rate_limit(session, INVITATION_LIMIT, user.id, now)
+    outing = lock_organised_outing(session, outing_id, user.id)
+    require_not_closed(outing, now)
+    add_invitees(session, outing, user, invitee_ids, now)

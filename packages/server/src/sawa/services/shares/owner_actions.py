@@ -1,0 +1,90 @@
+"""What the owner can do to an open share: change its audience, extend, pause or stop it."""
+
+from collections.abc import Collection
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlmodel import Session, col, select
+
+from sawa.errors.base import ForbiddenError, InvalidInputError, NotFoundError
+from sawa.errors.outings import ShareClosedError
+from sawa.models.outings import Outing
+from sawa.models.shares import LocationShare
+from sawa.schemas.shares import MAX_SHARE_MINUTES, OwnShareResponse, ShareUpdateRequest
+from sawa.services.authentication import Caller
+from sawa.services.outings.access import find_participant_ids
+from sawa.services.relationships import find_circle_peer_ids
+from sawa.services.shares.lifecycle import publish_share_change, stop_shares
+from sawa.services.shares.lock import acquire_sharing_lock
+from sawa.services.shares.responses import build_own_share
+from sawa.services.shares.visibility import is_share_open
+
+
+def restrict_audience(
+    session: Session, user_id: UUID, outing_id: UUID, requested_ids: Collection[UUID]
+) -> list[UUID]:
+    """Keep invitees and circle members. Someone who left meanwhile does not fail the request."""
+    eligible_ids = find_participant_ids(session, outing_id) | find_circle_peer_ids(session, user_id)
+    eligible_ids.discard(user_id)
+    return [viewer_id for viewer_id in dict.fromkeys(requested_ids) if viewer_id in eligible_ids]
+
+
+def lock_open_share(
+    session: Session, user_id: UUID, share_id: UUID, now: datetime
+) -> LocationShare:
+    acquire_sharing_lock(session)
+    row = session.exec(
+        select(LocationShare, is_share_open(now)).where(
+            LocationShare.id == share_id, LocationShare.user_id == user_id
+        )
+    ).first()
+    if row is None:
+        raise NotFoundError(f"The caller has no share {share_id}")
+    share, is_open = row
+    if not is_open:
+        raise ShareClosedError(f"Share {share_id} is stopped or expired")
+    return share
+
+
+def change_audience(session: Session, share: LocationShare, audience: list[UUID]) -> None:
+    if share.outing_id is None:
+        raise ForbiddenError("The audience of an SOS share is always the whole circle")
+    # Reaches the viewers who are about to be removed.
+    publish_share_change(session, [share])
+    share.audience = restrict_audience(session, share.user_id, share.outing_id, audience)
+
+
+def change_end_time(
+    session: Session, share: LocationShare, ends_at: datetime, now: datetime
+) -> None:
+    if ends_at <= now:
+        raise InvalidInputError("endsAt must be in the future", {"field": "endsAt"})
+    share.ends_at = min(ends_at, now + timedelta(minutes=MAX_SHARE_MINUTES))
+    if share.outing_id is not None:
+        share.ends_at = min(share.ends_at, session.get_one(Outing, share.outing_id).closes_at)
+
+
+def update_share(
+    session: Session, caller: Caller, share_id: UUID, request: ShareUpdateRequest, now: datetime
+) -> OwnShareResponse:
+    share = lock_open_share(session, caller.user.id, share_id, now)
+    if request.audience is not None:
+        change_audience(session, share, request.audience)
+    if request.ends_at is not None:
+        change_end_time(session, share, request.ends_at, now)
+    publish_share_change(session, [share])
+    return build_own_share(session, caller, share_id)
+
+
+def pause_share(session: Session, user_id: UUID, share_id: UUID, now: datetime) -> None:
+    share = lock_open_share(session, user_id, share_id, now)
+    share.paused_at = now
+    publish_share_change(session, [share])
+
+
+def stop_own_share(session: Session, user_id: UUID, share_id: UUID, now: datetime) -> None:
+    """Do nothing for a share that is unknown or already stopped, so that a retry succeeds."""
+    acquire_sharing_lock(session)
+    stop_shares(
+        session, now, col(LocationShare.id) == share_id, col(LocationShare.user_id) == user_id
+    )

@@ -1,0 +1,93 @@
+"""Reads shares: the caller's own, and those whose position the caller may see."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement
+from sqlmodel import Session, and_, any_, col, literal, select
+
+from sawa.models.outings import Outing, Participant
+from sawa.models.shares import LocationShare, Position
+from sawa.schemas.shares import (
+    OwnShareResponse,
+    PositionResponse,
+    TripSummary,
+    VisibleShareResponse,
+)
+from sawa.services.authentication import Caller
+from sawa.services.shares.visibility import (
+    POSITION_VIEWER_IDS,
+    get_open_share_status,
+    is_share_open,
+)
+from sawa.services.user_summaries import build_user_summaries
+
+IS_PARTICIPANT_OF_SHARE = and_(
+    col(Participant.outing_id) == LocationShare.outing_id,
+    col(Participant.user_id) == LocationShare.user_id,
+)
+SHARE_QUERY = (
+    select(LocationShare, Outing, Participant, Position)
+    .outerjoin(Outing, col(Outing.id) == LocationShare.outing_id)
+    .outerjoin(Participant, IS_PARTICIPANT_OF_SHARE)
+    .outerjoin(Position, col(Position.user_id) == LocationShare.user_id)
+    .order_by(col(LocationShare.starts_at))
+)
+
+
+def build_trip_summary(
+    outing: Outing | None, participant: Participant | None
+) -> TripSummary | None:
+    if outing is None or participant is None:
+        return None
+    return TripSummary(**outing.model_dump(), **participant.model_dump())
+
+
+def build_own_shares(
+    session: Session, caller: Caller, condition: ColumnElement[bool]
+) -> list[OwnShareResponse]:
+    rows = session.exec(SHARE_QUERY.where(LocationShare.user_id == caller.user.id, condition)).all()
+    audience_ids = {viewer_id for share, *_related in rows for viewer_id in share.audience}
+    users = build_user_summaries(session, caller.user.id, audience_ids)
+    return [
+        OwnShareResponse(
+            **share.model_dump(),
+            audience_users=[users[viewer_id] for viewer_id in share.audience],
+            is_sending_device=share.session_id == caller.session_id,
+            trip=build_trip_summary(outing, participant),
+        )
+        for share, outing, participant, _position in rows
+    ]
+
+
+def build_own_share(session: Session, caller: Caller, share_id: UUID) -> OwnShareResponse:
+    (share,) = build_own_shares(session, caller, col(LocationShare.id) == share_id)
+    return share
+
+
+def list_own_shares(session: Session, caller: Caller, now: datetime) -> list[OwnShareResponse]:
+    return build_own_shares(session, caller, is_share_open(now))
+
+
+def list_visible_shares(
+    session: Session, viewer_id: UUID, now: datetime
+) -> list[VisibleShareResponse]:
+    rows = session.exec(
+        SHARE_QUERY.where(
+            is_share_open(now),
+            # Implied by the next condition, but this one can use the index.
+            col(LocationShare.audience).contains([viewer_id]),
+            literal(viewer_id) == any_(POSITION_VIEWER_IDS),
+        )
+    ).all()
+    users = build_user_summaries(session, viewer_id, {share.user_id for share, *_related in rows})
+    return [
+        VisibleShareResponse(
+            **share.model_dump(),
+            user=users[share.user_id],
+            sharing_status=get_open_share_status(share, position),
+            trip=build_trip_summary(outing, participant),
+            position=PositionResponse.model_validate(position) if position else None,
+        )
+        for share, outing, participant, position in rows
+    ]

@@ -1,0 +1,75 @@
+"""Blocks are silent and work in both directions."""
+
+import pytest
+
+from sawa.jobs.estimates import refresh_estimates
+from tests.phones import get_refusal
+
+
+@pytest.fixture(params=["user blocks", "contact blocks"])
+def apply_block(request, as_user, user, contact):
+    blocker, blocked = (user, contact) if request.param == "user blocks" else (contact, user)
+    return lambda: as_user(blocker).put(f"/blocks/{blocked.id}").raise_for_status()
+
+
+def test_block_hides_position(as_user, user, contact, share, apply_block):
+    apply_block()
+
+    assert as_user(contact).get_position(user) is None
+
+
+def test_block_hides_estimate(runtime, as_user, user, contact, outing_id, share, apply_block):
+    refresh_estimates(runtime)
+
+    apply_block()
+
+    assert as_user(contact).get_participant(outing_id, user)["etaSeconds"] is None
+
+
+def test_block_prevents_invitation(as_user, user, contact, apply_block):
+    apply_block()
+
+    assert get_refusal(as_user(user).request_outing([contact])) == (403, "invite_not_allowed")
+
+
+def test_request_from_blocked_user_is_dropped_silently(as_user, user, contact):
+    as_user(user).put(f"/blocks/{contact.id}")
+
+    response = as_user(contact).redeem_invite_code(as_user(user).issue_invite_code())
+
+    assert response.json() == {"outcome": "contact_requested"}
+    assert as_user(user).list_contact_names("requested") == []
+
+
+def test_blocked_user_cannot_lift_block(as_user, user, contact):
+    as_user(user).put(f"/blocks/{contact.id}")
+
+    as_user(contact).delete(f"/blocks/{user.id}")
+    as_user(contact).delete(f"/contacts/{user.id}")
+
+    assert as_user(user).list_contact_names("blocked") == ["Karim"]
+
+
+def test_unblocking_empties_blocked_list(as_user, user, contact):
+    as_user(user).put(f"/blocks/{contact.id}")
+
+    as_user(user).delete(f"/blocks/{contact.id}")
+
+    assert as_user(user).list_contact_names("blocked") == []
+
+
+def test_unrelated_user_cannot_be_blocked(as_user, user, outsider):
+    assert as_user(user).put(f"/blocks/{outsider.id}").status_code == 404
+
+
+def test_circle_member_cannot_be_blocked(as_user, family):
+    response = as_user(family.adult).put(f"/blocks/{family.parent.id}")
+
+    assert get_refusal(response) == (409, "circle_member_block")
+
+
+def test_adult_leaves_circle_and_blocks_in_one_step(as_user, family):
+    as_user(family.adult).put(f"/blocks/{family.parent.id}", leaveSharedCircles=True)
+
+    assert as_user(family.adult).get("/circles").json() == []
+    assert as_user(family.adult).list_contact_names("blocked") == ["Leila"]
