@@ -8,8 +8,8 @@ from fastapi import APIRouter, Response
 from sawa.routes.dependencies import SessionDep, UserDep
 from sawa.services import photos
 
-# A photo's URL changes with each upload.
-CACHE_HEADERS = {"Cache-Control": "private, max-age=86400"}
+# The phone's HTTP cache would keep a photo on disk after sign-out.
+CACHE_HEADERS = {"Cache-Control": "no-store"}
 
 router = APIRouter()
 

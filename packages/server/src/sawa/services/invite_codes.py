@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 
 from pydantic import SecretStr
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import Session, col, delete
+from sqlmodel import Session, col, delete, select
 
 from sawa.errors.accounts import InvalidCodeError
 from sawa.helpers.codes import compute_join_code_digest, derive_join_code
@@ -27,8 +27,10 @@ def store_join_code(session: Session, code: str, row: InviteCode | ChildInvite) 
     """Store `row`, unless this is a replay, and answer with the first request's expiry."""
     table = type(row)
     session.exec(insert(table).values(row.model_dump()).on_conflict_do_nothing())
-    stored_row: InviteCode | ChildInvite = session.get_one(table, row.code_digest)
-    return JoinCodeResponse(code=code, expires_at=stored_row.expires_at)
+    expires_at = session.exec(
+        select(table.expires_at).where(table.code_digest == row.code_digest)
+    ).one()
+    return JoinCodeResponse(code=code, expires_at=expires_at)
 
 
 def issue_invite_code(

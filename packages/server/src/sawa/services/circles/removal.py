@@ -48,7 +48,7 @@ def separate_audiences(
 def separate_from_children(
     session: Session, user_id: UUID, former_peer_ids: set[UUID], now: datetime
 ) -> None:
-    """Unlist `user_id` from the children's outings, or the children from those that they organise."""
+    """Unlist `user_id` from the children's outings, or the children from the user's own."""
     child_outing_ids = (
         select(Participant.outing_id)
         .join(User)
