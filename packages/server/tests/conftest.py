@@ -3,5 +3,6 @@
 pytest_plugins = [
     "tests.fixtures.application",
     "tests.fixtures.outings",
+    "tests.fixtures.region",
     "tests.fixtures.users",
 ]

@@ -12,6 +12,50 @@ down_revision = None
 def upgrade() -> None:
     op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
     op.create_table(
+        "places",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "LOCALITY",
+                "STREET",
+                "ADDRESS",
+                "FOOD",
+                "SHOP",
+                "EDUCATION",
+                "HEALTH",
+                "WORSHIP",
+                "PARK",
+                "SPORT",
+                "CULTURE",
+                "LODGING",
+                "TRANSPORT",
+                "OTHER",
+                name="placecategory",
+            ),
+            nullable=False,
+        ),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
+        sa.Column("names", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("addresses", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("search_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("search_text", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("house_number", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(op.f("ix_places_house_number"), "places", ["house_number"], unique=False)
+    op.create_index(
+        "ix_places_search_text",
+        "places",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_where=sa.text("house_number IS NULL"),
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_table(
         "rate_counters",
         sa.Column("key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("request_count", sa.Integer(), nullable=False),
@@ -252,6 +296,18 @@ def upgrade() -> None:
         postgresql_where=sa.text("state <> 'ENDED'"),
     )
     op.create_index(op.f("ix_outings_organiser_id"), "outings", ["organiser_id"], unique=False)
+    op.create_table(
+        "place_points",
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
+        sa.Column("place_id", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["place_id"],
+            ["places.id"],
+        ),
+        sa.PrimaryKeyConstraint("lat", "lng", "place_id"),
+    )
+    op.create_index(op.f("ix_place_points_place_id"), "place_points", ["place_id"], unique=False)
     op.create_table(
         "positions",
         sa.Column("user_id", sa.Uuid(), nullable=False),

@@ -7,8 +7,10 @@ import typer
 
 from sawa.application import build_api
 from sawa.openapi import build_openapi_document
+from sawa.region.commands import region_cli
 
 cli = typer.Typer(no_args_is_help=True, pretty_exceptions_enable=False)
+cli.add_typer(region_cli)
 
 
 @cli.callback()

@@ -7,6 +7,7 @@ from sawa.models import join_codes as join_codes
 from sawa.models import notifications as notifications
 from sawa.models import outings as outings
 from sawa.models import photos as photos
+from sawa.models import places as places
 from sawa.models import rate_counters as rate_counters
 from sawa.models import regions as regions
 from sawa.models import sessions as sessions

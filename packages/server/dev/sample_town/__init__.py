@@ -1,0 +1,1 @@
+"""The made-up town of Belrive, which development and the tests use as their region."""

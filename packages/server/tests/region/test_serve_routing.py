@@ -1,0 +1,70 @@
+"""`sawa serve-routing`, run as a subprocess."""
+
+import os
+import signal
+import subprocess
+import sys
+from pathlib import Path
+
+import psutil
+import pytest
+
+from dev.sample_town.landmarks import TOWN_HALL
+from sawa.adapters.valhalla import ValhallaRouter
+from sawa.region.importer import import_region
+from sawa.region.valhalla_process import check_port
+
+SAWA_EXECUTABLE = Path(sys.executable).with_name("sawa")
+
+
+@pytest.fixture
+def valhalla_url():
+    return f"http://127.0.0.1:{check_port(0)}"
+
+
+@pytest.fixture
+def supervisor(engine, settings, sample_source, valhalla_url):
+    import_region(engine, settings, sample_source)
+    environment = os.environ | {
+        "DATABASE_URL": settings.database_url,
+        "REGION_DIRECTORY": str(settings.region_directory),
+        "VALHALLA_URL": valhalla_url,
+    }
+    command = [SAWA_EXECUTABLE, "serve-routing"]
+    with subprocess.Popen(command, env=environment, stderr=subprocess.PIPE, text=True) as process:
+        read_serving_line(process)
+        yield process
+        process.terminate()
+
+
+def read_serving_line(supervisor):
+    return next(line for line in supervisor.stderr if line.startswith("Serving region"))
+
+
+def get_valhalla_process(supervisor):
+    [process] = psutil.Process(supervisor.pid).children()
+    return process
+
+
+@pytest.mark.parametrize("signal_number", [signal.SIGTERM, signal.SIGINT])
+def test_signal_stops_supervisor_and_valhalla(supervisor, signal_number):
+    valhalla_process = get_valhalla_process(supervisor)
+
+    supervisor.send_signal(signal_number)
+
+    assert supervisor.wait() == 0
+    assert not valhalla_process.is_running()
+
+
+def test_import_restarts_valhalla_on_new_region(supervisor, engine, settings, sample_source):
+    build = import_region(engine, settings, sample_source)
+
+    assert str(build.region.id) in read_serving_line(supervisor)
+
+
+def test_killed_valhalla_is_restarted(supervisor, valhalla_url):
+    get_valhalla_process(supervisor).kill()
+
+    read_serving_line(supervisor)
+
+    assert ValhallaRouter(valhalla_url).check_walkable([TOWN_HALL]) == [True]
