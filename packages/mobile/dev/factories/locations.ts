@@ -1,0 +1,36 @@
+// Points and GPS fixes.
+
+import type { GeoPoint, LocationFix } from '../../src/helpers/geo';
+
+const METERS_PER_LATITUDE_DEGREE = 111_195;
+
+/** The centre of the sample town. */
+export const DEFAULT_POINT: GeoPoint = { lat: 36, lng: 10 };
+
+export function buildLocationFix(
+  overrides: Partial<LocationFix> = {}
+): LocationFix {
+  return {
+    ...DEFAULT_POINT,
+    accuracyM: 5,
+    speedMps: 0,
+    heading: null,
+    timestampMs: Date.now(),
+    ...overrides,
+  };
+}
+
+export function offsetPoint(
+  { lat, lng }: GeoPoint,
+  {
+    northMeters = 0,
+    eastMeters = 0,
+  }: { northMeters?: number; eastMeters?: number }
+): GeoPoint {
+  const metersPerLongitudeDegree =
+    METERS_PER_LATITUDE_DEGREE * Math.cos((lat * Math.PI) / 180);
+  return {
+    lat: lat + northMeters / METERS_PER_LATITUDE_DEGREE,
+    lng: lng + eastMeters / metersPerLongitudeDegree,
+  };
+}

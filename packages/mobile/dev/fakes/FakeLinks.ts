@@ -1,0 +1,45 @@
+// Records calls and SMS, and delivers the `sawa://` links that a test opens.
+
+import type { Links, Unsubscribe } from '../../src/services/device/types';
+import { Emitter } from './observables';
+
+export interface SmsDraft {
+  phoneNumbers: string[];
+  body: string;
+}
+
+export class FakeLinks implements Links {
+  hasTelephony = true;
+  readonly dialledNumbers: string[] = [];
+  readonly smsDrafts: SmsDraft[] = [];
+  private readonly incomingLinks = new Emitter<string>();
+
+  constructor(private readonly launchUrl?: string) {}
+
+  async openDialer(phoneNumber: string): Promise<void> {
+    this.assertTelephony();
+    this.dialledNumbers.push(phoneNumber);
+  }
+
+  async openSmsComposer(phoneNumbers: string[], body: string): Promise<void> {
+    this.assertTelephony();
+    this.smsDrafts.push({ phoneNumbers, body });
+  }
+
+  watchLinks(listener: (url: string) => void): Unsubscribe {
+    if (this.launchUrl) {
+      Promise.resolve(this.launchUrl).then(listener);
+    }
+    return this.incomingLinks.subscribe(listener);
+  }
+
+  openLink(url: string): void {
+    this.incomingLinks.emit(url);
+  }
+
+  private assertTelephony(): void {
+    if (!this.hasTelephony) {
+      throw new Error('No application handles tel: or sms: URLs');
+    }
+  }
+}
