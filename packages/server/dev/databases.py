@@ -1,6 +1,5 @@
 """Creates and drops databases on the PostgreSQL server at DATABASE_URL."""
 
-import os
 from collections.abc import Iterator
 from contextlib import contextmanager
 from uuid import uuid4
@@ -8,13 +7,8 @@ from uuid import uuid4
 from sqlalchemy import Connection, NullPool, make_url
 from sqlmodel import create_engine, text
 
+from dev.settings import DevelopmentSettings
 from sawa.database.migrations import migrate_database
-
-DEFAULT_DATABASE_URL = "postgresql:///sawa_dev"
-
-
-def get_development_database_url() -> str:
-    return os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL)
 
 
 def connect_to_server(database_url: str) -> Connection:
@@ -37,7 +31,7 @@ def create_database_if_missing(database_url: str) -> None:
 def create_temporary_database() -> Iterator[str]:
     """Yield the URL of a new, migrated database, and drop it afterwards."""
     name = f"sawa_temporary_{uuid4().hex}"
-    url = make_url(get_development_database_url()).set(database=name)
+    url = make_url(DevelopmentSettings().database_url).set(database=name)
     database_url = url.render_as_string(hide_password=False)
     create_database_if_missing(database_url)
     try:

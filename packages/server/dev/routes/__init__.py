@@ -1,0 +1,1 @@
+"""Routes for the preview's panel and the e2e tests."""

@@ -1,0 +1,1 @@
+"""The sample family and their friends, with the test logins."""

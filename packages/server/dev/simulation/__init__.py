@@ -1,0 +1,1 @@
+"""Simulated participants, who drive to an outing through the public API."""
