@@ -10,6 +10,7 @@ interface ApiRequest {
   body?: unknown;
   params?: Record<string, unknown>;
   headers?: Record<string, string>;
+  responseType?: 'blob';
 }
 
 const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async (

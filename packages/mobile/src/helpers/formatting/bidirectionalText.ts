@@ -1,0 +1,19 @@
+// Keeps names and numbers in their own reading order inside a sentence of the other direction.
+
+const LEFT_TO_RIGHT_ISOLATE = '\u2066';
+const FIRST_STRONG_ISOLATE = '\u2068';
+const POP_DIRECTIONAL_ISOLATE = '\u2069';
+const RIGHT_TO_LEFT_CHARACTER = /[\u0590-\u08ff]/;
+
+export function hasRightToLeftText(text: string): boolean {
+  return RIGHT_TO_LEFT_CHARACTER.test(text);
+}
+
+export function isolateText(text: string): string {
+  return FIRST_STRONG_ISOLATE + text + POP_DIRECTIONAL_ISOLATE;
+}
+
+/** For phone numbers, email addresses and codes. */
+export function isolateLeftToRightText(text: string): string {
+  return LEFT_TO_RIGHT_ISOLATE + text + POP_DIRECTIONAL_ISOLATE;
+}

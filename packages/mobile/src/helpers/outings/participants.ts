@@ -1,0 +1,23 @@
+// Looks up an outing's participants and destination.
+import type {
+  OutingResponse,
+  ParticipantResponse,
+} from '../../services/api/generatedApi';
+import type { GeoPoint } from '../geo';
+
+export function findParticipant(
+  outing: OutingResponse,
+  userId: string
+): ParticipantResponse | undefined {
+  return outing.participants.find(({ user }) => user.id === userId);
+}
+
+export function isAttending({ status }: ParticipantResponse): boolean {
+  return status !== 'invited' && status !== 'declined';
+}
+
+export function getDestinationPoint(
+  outing: Pick<OutingResponse, 'destLat' | 'destLng'>
+): GeoPoint {
+  return { lat: outing.destLat, lng: outing.destLng };
+}

@@ -1,0 +1,53 @@
+// Starts every listener module once the stored state has been read.
+import { persistStore } from 'redux-persist';
+import type { Unsubscribe } from '../services/device/types';
+import { startBackgroundListeners } from './background/backgroundListeners';
+import { startConnectionListeners } from './connection/connectionListeners';
+import { startLinkListeners } from './links/linkListeners';
+import { createListenerContext } from './listenerContext';
+import { startLocationListeners } from './location/locationListeners';
+import { startNotificationListeners } from './notifications/notificationListeners';
+import { startEstimateListeners } from './outings/estimateListeners';
+import { startPermissionListeners } from './permissions/permissionListeners';
+import { startPositionListeners } from './positions/positionListeners';
+import { startPreferenceListeners } from './preferences/preferenceListeners';
+import { startQueryListeners } from './queries/queryListeners';
+import { startSessionListeners } from './session/sessionListeners';
+import { startFixUploadListeners } from './sharing/fixUploadListeners';
+import { startShareExpiryListeners } from './sharing/shareExpiryListeners';
+import { startSharingListeners } from './sharing/sharingListeners';
+import type { AppStore, StoreServices } from './types';
+
+const LISTENER_MODULES = [
+  startBackgroundListeners,
+  startConnectionListeners,
+  startEstimateListeners,
+  startFixUploadListeners,
+  startLinkListeners,
+  startLocationListeners,
+  startNotificationListeners,
+  startPermissionListeners,
+  startPositionListeners,
+  startQueryListeners,
+  startSessionListeners,
+  startShareExpiryListeners,
+  startSharingListeners,
+];
+
+export function startListeners(
+  store: AppStore,
+  services: StoreServices
+): Unsubscribe {
+  const cleanups: Unsubscribe[] = [];
+  const context = createListenerContext(store, services, cleanup =>
+    cleanups.push(cleanup)
+  );
+  const persistor = persistStore(store, null, () => {
+    startPreferenceListeners(context, persistor.flush);
+    LISTENER_MODULES.forEach(startModule => startModule(context));
+  });
+  return () => {
+    persistor.pause();
+    cleanups.forEach(cleanup => cleanup());
+  };
+}

@@ -1,0 +1,64 @@
+// Words a notification from the server in this phone's language.
+import { buildLink } from '../../config/links';
+import type { NotificationContent } from '../../services/api/generatedApi';
+import type { LocalNotification } from '../../services/device/notificationTypes';
+import { selectTranslator } from '../preferences/preferenceSelectors';
+import type { RootState } from '../types';
+
+/** `id` defaults to the server's id, and `channel` to `updates`. */
+export type NotificationDescription = Pick<
+  LocalNotification,
+  'title' | 'body' | 'url'
+> &
+  Partial<LocalNotification>;
+
+/** Returns null when the user is already looking at the subject. */
+export function describeNotification(
+  content: NotificationContent,
+  state: RootState
+): NotificationDescription | null {
+  const t = selectTranslator(state);
+  switch (content.type) {
+    case 'approval_requested':
+      return {
+        title: t('notifications.approval_requested.title'),
+        body: t(`notifications.approval_requested.${content.kind}`, {
+          name: content.name,
+        }),
+        url: buildLink('approvals'),
+      };
+    case 'arrival':
+    case 'trip_started':
+      return {
+        title: t(`notifications.${content.type}`, { name: content.name }),
+        body: content.destName,
+        url: buildLink('home'),
+      };
+    case 'circle_joined':
+      return {
+        title: content.circleName,
+        body: t('notifications.circle_joined'),
+        url: buildLink('family'),
+      };
+    case 'contact_accepted':
+    case 'contact_requested':
+      return {
+        title: content.name,
+        body: t(`notifications.${content.type}`),
+        url: buildLink('contacts'),
+      };
+    case 'outing_changed':
+    case 'outing_ended':
+    case 'outing_invitation':
+    case 'trip_interrupted':
+      return {
+        title: content.title,
+        body: t(`notifications.${content.type}`, { name: content.name }),
+        url: buildLink('outings', content.outingId),
+        action:
+          content.type === 'outing_invitation'
+            ? { name: 'acceptInvitation', resourceId: content.outingId }
+            : undefined,
+      };
+  }
+}

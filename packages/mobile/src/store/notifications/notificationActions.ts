@@ -1,0 +1,21 @@
+// What each button of a notification does.
+import { generatedApi } from '../../services/api/generatedApi';
+import type { NotificationAction } from '../../services/device/notificationTypes';
+import { extendShare } from '../sharing/sharingThunks';
+import { shareStopped } from '../sharing/sharingSlice';
+import type { AppThunk } from '../types';
+
+/** A thunk rejects on failure, and a new notification then tells the user. */
+export const NOTIFICATION_ACTIONS: Partial<
+  Record<NotificationAction, (resourceId: string) => AppThunk<unknown>>
+> = {
+  acceptInvitation: outingId => dispatch =>
+    dispatch(
+      generatedApi.endpoints.answerInvitation.initiate({
+        outingId,
+        answerRequest: { isAccepted: true },
+      })
+    ).unwrap(),
+  extendShare,
+  stopSharing: shareId => dispatch => dispatch(shareStopped(shareId)),
+};

@@ -1,0 +1,38 @@
+// The language, the account's settings, and the translator and formatters that follow them.
+import { createSelector } from '@reduxjs/toolkit';
+import { DEFAULT_LOCALE, type Locale } from '../../config/locales';
+import { createFormatters } from '../../helpers/formatting/formatters';
+import { i18n } from '../../i18n';
+import {
+  generatedApi,
+  type SettingsResponse,
+} from '../../services/api/generatedApi';
+import type { RootState } from '../types';
+
+const selectSettingsQuery = generatedApi.endpoints.getSettings.select();
+
+export function selectLocale({ preferences }: RootState): Locale {
+  return (
+    preferences.selectedLocale ?? preferences.deviceLocale ?? DEFAULT_LOCALE
+  );
+}
+
+export function selectSettings(state: RootState): SettingsResponse | undefined {
+  return selectSettingsQuery(state).data;
+}
+
+/** For code outside React. Components call `useTranslation`. */
+export const selectTranslator = createSelector([selectLocale], locale =>
+  i18n.getFixedT(locale)
+);
+
+export const selectFormatters = createSelector(
+  [
+    selectTranslator,
+    selectLocale,
+    (state: RootState) => selectSettings(state)?.units ?? 'km',
+    (state: RootState) => state.preferences.uses24HourClock,
+  ],
+  (t, locale, units, uses24HourClock) =>
+    createFormatters({ t, locale, units, uses24HourClock })
+);

@@ -1,0 +1,59 @@
+// Combines the slices, and says which are stored on the phone and which are cleared on sign-out.
+import { combineReducers, type Reducer } from '@reduxjs/toolkit';
+import { persistReducer } from 'redux-persist';
+import { generatedApi } from '../services/api/generatedApi';
+import type { KeyValueStorage } from '../services/device/types';
+import { connectionReducer } from './connection/connectionSlice';
+import { linksReducer } from './links/linksSlice';
+import { locationReducer } from './location/locationSlice';
+import { permissionsReducer } from './permissions/permissionsSlice';
+import { positionsReducer } from './positions/positionsSlice';
+import { preferencesReducer } from './preferences/preferencesSlice';
+import { offlineQueriesReducer } from './queries/offlineQueriesSlice';
+import { sessionReducer, signedOut } from './session/sessionSlice';
+import { sharingReducer } from './sharing/sharingSlice';
+
+/** Raise it, with a `migrate` step, when a stored slice changes shape. */
+const STORAGE_VERSION = 1;
+
+function clearOnSignOut<State>(reducer: Reducer<State>): Reducer<State> {
+  return (state, action) =>
+    reducer(signedOut.match(action) ? undefined : state, action);
+}
+
+// eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- RootState is inferred from the result.
+export function createRootReducer(storage: KeyValueStorage) {
+  function persistSlice<State>(
+    key: string,
+    reducer: Reducer<State>,
+    whitelist?: (keyof State & string)[]
+  ): Reducer<State> {
+    // With a timeout, a slow read would be overwritten by the initial state.
+    const config = {
+      key,
+      storage,
+      whitelist,
+      version: STORAGE_VERSION,
+      timeout: 0,
+    };
+    return persistReducer(config, reducer) as unknown as Reducer<State>;
+  }
+
+  return combineReducers({
+    api: generatedApi.reducer,
+    connection: persistSlice('connection', connectionReducer, [
+      'clockOffsetMs',
+    ]),
+    links: persistSlice('links', clearOnSignOut(linksReducer)),
+    location: clearOnSignOut(locationReducer),
+    offlineQueries: persistSlice(
+      'offlineQueries',
+      clearOnSignOut(offlineQueriesReducer)
+    ),
+    permissions: permissionsReducer,
+    positions: clearOnSignOut(positionsReducer),
+    preferences: persistSlice('preferences', preferencesReducer),
+    session: persistSlice('session', sessionReducer, ['profile']),
+    sharing: persistSlice('sharing', clearOnSignOut(sharingReducer)),
+  });
+}

@@ -1,0 +1,41 @@
+// Reads the user's own open shares.
+import { createSelector } from '@reduxjs/toolkit';
+import { generatedApi } from '../../services/api/generatedApi';
+import { selectIsForeground } from '../connection/connectionSlice';
+import type { RootState } from '../types';
+
+const selectOwnSharesQuery = generatedApi.endpoints.listOwnShares.select();
+
+export const selectOpenShares = createSelector(
+  [
+    (state: RootState) => selectOwnSharesQuery(state).data,
+    (state: RootState) => state.sharing.stops,
+  ],
+  (shares = [], stops) =>
+    shares.filter(share => !stops.some(stop => stop.shareId === share.id))
+);
+
+/** The open shares that this phone started, and therefore sends fixes for. */
+export const selectSendingShares = createSelector([selectOpenShares], shares =>
+  shares.filter(share => share.isSendingDevice)
+);
+
+export function selectHasUnconfirmedStop(state: RootState): boolean {
+  return state.sharing.stops.some(stop => !stop.isConfirmed);
+}
+
+export function selectIsSharingPaused(state: RootState): boolean {
+  const status =
+    state.permissions[
+      selectIsForeground(state) ? 'location' : 'backgroundLocation'
+    ];
+  return (
+    selectSendingShares(state).length > 0 &&
+    status !== undefined &&
+    status !== 'granted'
+  );
+}
+
+export function selectIsSendingFixes(state: RootState): boolean {
+  return selectSendingShares(state).length > 0 && !selectIsSharingPaused(state);
+}

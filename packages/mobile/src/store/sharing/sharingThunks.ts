@@ -1,0 +1,50 @@
+// Starts and extends the user's shares.
+import { MINUTE_MS } from '../../config/time';
+import {
+  generatedApi,
+  type TripStartRequest,
+} from '../../services/api/generatedApi';
+import type { AppThunk } from '../types';
+import { selectOpenShares } from './sharingSelectors';
+
+export const SHARE_EXTENSION_MINUTES = 15;
+
+const { endpoints, util } = generatedApi;
+
+/** Rejects with an ApiError. GPS starts without waiting for the list of shares to be refetched. */
+export function startTrip(request: TripStartRequest): AppThunk<Promise<void>> {
+  return async dispatch => {
+    const share = await dispatch(
+      endpoints.startTrip.initiate(request, { track: false })
+    ).unwrap();
+    if (share.stoppedAt === null) {
+      dispatch(
+        util.updateQueryData('listOwnShares', undefined, shares => [
+          ...shares.filter(({ outingId }) => outingId !== share.outingId),
+          share,
+        ])
+      );
+    }
+  };
+}
+
+/** Rejects with an ApiError. */
+export function extendShare(shareId: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const share = selectOpenShares(getState()).find(({ id }) => id === shareId);
+    if (!share) {
+      throw { code: 'share_closed', params: {} };
+    }
+    const endTimeMs =
+      Date.parse(share.endsAt) + SHARE_EXTENSION_MINUTES * MINUTE_MS;
+    await dispatch(
+      endpoints.updateShare.initiate(
+        {
+          shareId,
+          shareUpdateRequest: { endsAt: new Date(endTimeMs).toISOString() },
+        },
+        { track: false }
+      )
+    ).unwrap();
+  };
+}
