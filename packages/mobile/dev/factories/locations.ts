@@ -1,6 +1,7 @@
-// Points and GPS fixes.
+// Points, GPS fixes and the region.
 
 import type { GeoPoint, LocationFix } from '../../src/helpers/geo';
+import type { RegionResponse } from '../../src/services/api/generatedApi';
 
 const METERS_PER_LATITUDE_DEGREE = 111_195;
 
@@ -32,5 +33,20 @@ export function offsetPoint(
   return {
     lat: lat + northMeters / METERS_PER_LATITUDE_DEGREE,
     lng: lng + eastMeters / metersPerLongitudeDegree,
+  };
+}
+
+export function buildRegion(): RegionResponse {
+  return {
+    southWest: offsetPoint(DEFAULT_POINT, {
+      northMeters: -10_000,
+      eastMeters: -10_000,
+    }),
+    northEast: offsetPoint(DEFAULT_POINT, {
+      northMeters: 10_000,
+      eastMeters: 10_000,
+    }),
+    center: DEFAULT_POINT,
+    timeZone: 'Africa/Tunis',
   };
 }

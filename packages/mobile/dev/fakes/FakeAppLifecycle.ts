@@ -4,7 +4,7 @@ import type {
   AppLifecycle,
   Unsubscribe,
 } from '../../src/services/device/types';
-import { ObservableValue } from './observables';
+import { ObservableValue } from './ObservableValue';
 
 export class FakeAppLifecycle implements AppLifecycle {
   readonly restartCount = new ObservableValue(0);

@@ -5,7 +5,7 @@ import type {
   SocketFactory,
   Unsubscribe,
 } from '../../src/services/device/types';
-import { ObservableValue } from './observables';
+import { ObservableValue } from './ObservableValue';
 
 export const ABNORMAL_CLOSE_CODE = 1006;
 

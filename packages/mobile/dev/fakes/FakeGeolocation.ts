@@ -8,13 +8,14 @@ import type {
 } from '../../src/services/device/types';
 import { buildLocationFix } from '../factories/locations';
 import type { FakePermissions } from './FakePermissions';
-import { Emitter } from './observables';
+import { createEmitter } from '../../src/helpers/emitter';
 
 export type FakeLocation = GeoPoint & Partial<LocationFix>;
 
 export class FakeGeolocation implements Geolocation {
-  private readonly fixes = new Emitter<LocationFix>();
-  private readonly failures = new Emitter<LocationFailure>();
+  private watcherCount = 0;
+  private readonly fixes = createEmitter<LocationFix>();
+  private readonly failures = createEmitter<LocationFailure>();
 
   /** A null `location` means that the phone has no signal. */
   constructor(
@@ -23,7 +24,7 @@ export class FakeGeolocation implements Geolocation {
   ) {}
 
   get isWatching(): boolean {
-    return this.fixes.listenerCount > 0;
+    return this.watcherCount > 0;
   }
 
   watchLocation(
@@ -35,7 +36,9 @@ export class FakeGeolocation implements Geolocation {
     if (!this.permissions.isGranted('location')) {
       Promise.resolve().then(() => this.emitFailure('permissionDenied'));
     }
+    this.watcherCount += 1;
     return () => {
+      this.watcherCount -= 1;
       unsubscribeFromFixes();
       unsubscribeFromFailures();
     };

@@ -1,7 +1,7 @@
 // Records calls and SMS, and delivers the `sawa://` links that a test opens.
 
 import type { Links, Unsubscribe } from '../../src/services/device/types';
-import { Emitter } from './observables';
+import { createEmitter } from '../../src/helpers/emitter';
 
 export interface SmsDraft {
   phoneNumbers: string[];
@@ -12,7 +12,7 @@ export class FakeLinks implements Links {
   hasTelephony = true;
   readonly dialledNumbers: string[] = [];
   readonly smsDrafts: SmsDraft[] = [];
-  private readonly incomingLinks = new Emitter<string>();
+  private readonly incomingLinks = createEmitter<string>();
 
   constructor(private readonly launchUrl?: string) {}
 

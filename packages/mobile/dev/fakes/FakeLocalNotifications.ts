@@ -8,7 +8,7 @@ import type {
 } from '../../src/services/device/notificationTypes';
 import type { Unsubscribe } from '../../src/services/device/types';
 import type { FakePermissions } from './FakePermissions';
-import { ObservableValue } from './observables';
+import { ObservableValue } from './ObservableValue';
 
 export interface ScheduledNotification {
   notification: LocalNotification;

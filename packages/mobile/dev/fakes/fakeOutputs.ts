@@ -7,12 +7,12 @@ import type {
   ShareSheet,
   Speech,
 } from '../../src/services/device/types';
-import { Emitter } from './observables';
+import { createEmitter } from '../../src/helpers/emitter';
 
 export class FakeCrashReporter implements CrashReporter {
   readonly errors: Error[] = [];
   readonly breadcrumbs: string[] = [];
-  readonly errorEvents = new Emitter<Error>();
+  readonly errorEvents = createEmitter<Error>();
 
   readonly recordError = (error: Error): void => {
     this.errors.push(error);

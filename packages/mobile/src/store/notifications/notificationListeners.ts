@@ -2,6 +2,7 @@
 import { generatedApi } from '../../services/api/generatedApi';
 import { hideBanner } from '../../services/banners';
 import type { NotificationPress } from '../../services/device/notificationTypes';
+import { createSerialQueue } from '../../services/device/serialQueue';
 import type { Unsubscribe } from '../../services/device/types';
 import type { PushMessage } from '../../services/push/pushService';
 import { linkReceived } from '../links/linksSlice';
@@ -18,6 +19,8 @@ export function startNotificationListeners(context: ListenerContext): void {
   const { localNotifications } = device;
   /** The server resends a notification whose confirmation was lost. */
   const presentedIds = new Set<string>();
+  /** A removal must not overtake the display of the same notification. */
+  const enqueue = createSerialQueue();
   let unregister: Unsubscribe | undefined;
 
   const sessionRestoration = new Promise<void>(resolve =>
@@ -82,17 +85,19 @@ export function startNotificationListeners(context: ListenerContext): void {
     }
   );
   context.onServerEvent('notification.withdrawn', event =>
-    localNotifications.cancelNotification(event.notificationId)
+    enqueue(() => localNotifications.cancelNotification(event.notificationId))
   );
   context.onAction(signedOut.match, () => {
     hideBanner();
-    return localNotifications.cancelAllNotifications();
+    return enqueue(() => localNotifications.cancelAllNotifications());
   });
 
   addCleanup(() => unregister?.());
   addCleanup(
     push.onMessage(message =>
-      handleMessage(message).catch(device.crashReporter.recordError)
+      enqueue(() => handleMessage(message)).catch(
+        device.crashReporter.recordError
+      )
     )
   );
   addCleanup(localNotifications.watchPresses(handlePress));

@@ -21,6 +21,7 @@ const SESSION_QUERY_NAMES = [
 
 const { endpoints, util } = generatedApi;
 
+type QueryName = Parameters<typeof util.prefetch>[0];
 type QueryEntries = Parameters<typeof util.upsertQueryEntries>[0];
 
 function subscribeToSessionQueries(): AppThunk {
@@ -40,6 +41,17 @@ function subscribeToSessionQueries(): AppThunk {
           forceRefetch: true,
         }) as AppThunk<unknown>
       );
+    }
+  };
+}
+
+/** `invalidateTags` alone waits for every pending request, however slow and unrelated. */
+function refetchQueries(tags: (typeof addTagTypes)[number][]): AppThunk {
+  return (dispatch, getState) => {
+    dispatch(util.invalidateTags(tags));
+    for (const query of util.selectInvalidatedBy(getState(), tags)) {
+      const name = query.endpointName as QueryName;
+      dispatch(util.prefetch(name, query.originalArgs, { force: true }));
     }
   };
 }
@@ -75,6 +87,6 @@ export function startQueryListeners(context: ListenerContext): void {
     const tags = addTagTypes.filter(tag =>
       resources.includes(tag as ResourceName)
     );
-    dispatch(util.invalidateTags(tags));
+    dispatch(refetchQueries(tags));
   });
 }
