@@ -3,11 +3,11 @@
 from datetime import UTC, datetime
 from zipfile import ZipFile
 
+from sawa.adapters.routing import Walk
 from sawa.region.gtfs.feed import build_timetable, read_feed
 from sawa.transit.choices import StopWalks, find_last_journeys, find_next_journeys
 from sawa.transit.index import build_index
 from sawa.transit.itineraries import build_itinerary
-from sawa.transit.timetable import Walk
 from tests.fakes import START_TIME
 
 STOP_IDS = "ABCDEF"

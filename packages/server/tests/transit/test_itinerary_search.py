@@ -2,7 +2,7 @@
 
 import pytest
 
-from sawa.transit.timetable import Walk
+from sawa.adapters.routing import Walk
 from tests.factories.feeds import (
     build_feed_files,
     build_trip,

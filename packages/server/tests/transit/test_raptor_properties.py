@@ -6,11 +6,12 @@ from random import Random
 
 import pytest
 
+from sawa.adapters.routing import Walk
 from sawa.models.timetables import ScheduledTrip, ServiceCalendar, TransitFeed
 from sawa.region.gtfs.feed import build_stop_transfers
 from sawa.transit.index import build_index
 from sawa.transit.raptor import MAX_RIDE_COUNT, Query, find_earliest_arrivals
-from sawa.transit.timetable import Timetable, Walk, compute_service_day_start
+from sawa.transit.timetable import Timetable, compute_service_day_start
 
 SERVICE_DATE = date(2027, 3, 1)
 DAY_START = compute_service_day_start(SERVICE_DATE, "UTC")

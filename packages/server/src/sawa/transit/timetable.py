@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta
-from typing import NamedTuple
+from typing import Protocol
 from zoneinfo import ZoneInfo
 
 from sawa.models.timetables import (
@@ -19,9 +19,12 @@ SECONDS_PER_DAY = 86_400
 BOARDING_BUFFER_SECONDS = 60
 
 
-class Walk(NamedTuple):
-    duration_seconds: int
-    distance_meters: int
+class Walk(Protocol):
+    @property
+    def duration_seconds(self) -> int: ...
+
+    @property
+    def distance_meters(self) -> int: ...
 
 
 @dataclass(frozen=True)

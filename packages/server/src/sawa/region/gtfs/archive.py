@@ -10,12 +10,14 @@ from pathlib import Path, PurePosixPath
 from typing import NamedTuple, TextIO
 from zipfile import BadZipFile, ZipFile, ZipInfo
 
+from sawa.errors.routing import RegionError
+
 MAX_FILE_SIZE_BYTES = 512 * 1024 * 1024
 # GTFS specifies commas; spreadsheets in many locales save one of the others.
 DELIMITERS = ",;\t"
 
 
-class GtfsError(Exception):
+class GtfsError(RegionError):
     def __init__(self, file_name: str, cause: str, row_number: int | None = None) -> None:
         location = file_name if row_number is None else f"{file_name}, row {row_number}"
         super().__init__(f"{location}: {cause}")

@@ -1,6 +1,7 @@
 """Parsers for GTFS field types. Each raises ValueError with the form that it expects."""
 
 import re
+import unicodedata
 from collections.abc import Container
 from datetime import date
 from functools import lru_cache
@@ -22,7 +23,7 @@ MIN_YEAR = 1900
 def parse_text(text: str) -> str:
     if len(text) > MAX_FEED_TEXT_LENGTH:
         raise ValueError(f"expected at most {MAX_FEED_TEXT_LENGTH} characters")
-    return WHITESPACE_PATTERN.sub(" ", text)
+    return WHITESPACE_PATTERN.sub(" ", unicodedata.normalize("NFC", text))
 
 
 def parse_id(text: str) -> str:
