@@ -24,6 +24,7 @@ INPUT_PATTERNS = (
     "dev/sample_town/*.py",
     "src/sawa/region/**/*.py",
     "src/sawa/models/*.py",
+    "src/sawa/**/transit/*.py",
     "poetry.lock",
 )
 
@@ -50,7 +51,7 @@ def build_sample_town(output_directory: Path) -> None:
 
 
 def ensure_cached_build() -> Path:
-    """Return the directory of today's build. The timetable's dates depend on the day."""
+    """Return the directory of today's build. Builds of earlier days are deleted."""
     day_directory = CACHE_DIRECTORY / datetime.now(UTC).date().isoformat()
     build_directory = day_directory / compute_cache_key()
     if not build_directory.is_dir():

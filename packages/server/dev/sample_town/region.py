@@ -6,6 +6,7 @@ from tempfile import TemporaryDirectory
 from sqlalchemy import NullPool
 from sqlmodel import create_engine
 
+from dev.sample_town.feed_file import write_sample_feed
 from dev.sample_town.map_file import write_sample_map
 from dev.sample_town.terrain import TIME_ZONE
 from sawa.config.settings import RegionSettings
@@ -19,7 +20,9 @@ from sawa.services.regions import find_region
 def write_sample_source(output_directory: Path) -> RegionSource:
     map_path = output_directory / "sample-town.osm.pbf"
     write_sample_map(map_path)
-    return RegionSource(map_path, TIME_ZONE, DrivingSide.RIGHT)
+    feed_path = output_directory / "sample-town.gtfs.zip"
+    write_sample_feed(feed_path)
+    return RegionSource(map_path, TIME_ZONE, DrivingSide.RIGHT, feed_path)
 
 
 def ensure_sample_region(settings: RegionSettings) -> None:

@@ -525,3 +525,19 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("outing_id", "user_id"),
     )
     op.create_index(op.f("ix_participants_user_id"), "participants", ["user_id"], unique=False)
+    op.create_table(
+        "transit_trips",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("share_id", sa.Uuid(), nullable=False),
+        sa.Column("legs", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("alight_stop_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("current_stop_index", sa.Integer(), nullable=True),
+        sa.Column("state", sa.Enum("ACTIVE", "DONE", name="transittripstate"), nullable=False),
+        sa.Column("progress_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(["share_id"], ["location_shares.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(op.f("ix_transit_trips_share_id"), "transit_trips", ["share_id"], unique=False)
+    op.create_index(op.f("ix_transit_trips_user_id"), "transit_trips", ["user_id"], unique=False)

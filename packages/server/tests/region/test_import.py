@@ -13,6 +13,8 @@ from sawa.models.places import Place
 from sawa.region.files import RegionFiles
 from sawa.region.valhalla_process import run_temporary_router
 from sawa.services.regions import get_region
+from sawa.services.transit.timetables import find_feed
+from tests.factories.feeds import build_feed_files, build_trip, write_feed
 from tests.factories.users import build_auth_headers
 
 
@@ -25,8 +27,9 @@ def region_directory(tmp_path):
 def run_import(settings, engine, region_directory):
     environment = {"DATABASE_URL": settings.database_url, "REGION_DIRECTORY": str(region_directory)}
 
-    def run_command(map_path, time_zone="Africa/Tunis", driving_side="right"):
+    def run_command(map_path, *feed_paths, time_zone="Africa/Tunis", driving_side="right"):
         options = ["--time-zone", time_zone, "--driving-side", driving_side]
+        options += [f"--gtfs={feed_path}" for feed_path in feed_paths]
         return CliRunner().invoke(cli, ["import-region", str(map_path), *options], env=environment)
 
     return run_command
@@ -87,6 +90,38 @@ def test_failed_import_keeps_previous_region(
     assert get_region(session).id == region_id
     assert session.exec(select(func.count(Place.id))).one() > 0
     assert [path.name for path in region_directory.iterdir()] == [str(region_id)]
+
+
+def test_feed_becomes_timetable_of_region(run_import, sample_source, session):
+    result = run_import(sample_source.map_path, sample_source.feed_path)
+
+    assert "runs until 2099-12-31" in result.output
+    assert find_feed(session).time_zone == "Africa/Tunis"
+
+
+def test_import_without_feed_removes_previous_timetable(
+    run_import, sample_source, sample_region, session
+):
+    run_import(sample_source.map_path)
+
+    assert find_feed(session) is None
+
+
+def test_invalid_feed_names_row_and_keeps_previous_timetable(
+    run_import, sample_source, sample_build, sample_region, session, tmp_path
+):
+    feed_path = write_feed(tmp_path, build_feed_files(build_trip("A 10:00:00, B noon")))
+
+    result = run_import(sample_source.map_path, feed_path)
+
+    assert "Error: stop_times.txt, row 3: arrival_time is 'noon'" in result.output
+    assert find_feed(session).id == sample_build.timetable.feed.id
+
+
+def test_second_feed_is_refused(run_import, sample_source):
+    result = run_import(sample_source.map_path, sample_source.feed_path, sample_source.feed_path)
+
+    assert "a region has one feed" in result.output
 
 
 def test_map_without_roads_is_refused(run_import, tmp_path):

@@ -13,6 +13,7 @@ from sawa.services.outings.state import close_expired_outings
 from sawa.services.rate_limits import delete_expired_rate_counters
 from sawa.services.shares.lifecycle import delete_stopped_shares, stop_expired_shares
 from sawa.services.sign_in import delete_expired_challenges
+from sawa.services.transit.trips import delete_finished_transit_trips
 
 ESTIMATE_INTERVAL = timedelta(seconds=2)
 DEADLINE_INTERVAL = timedelta(seconds=5)
@@ -28,6 +29,7 @@ JOBS = [
     Job(wrap_in_transaction(delete_expired_join_codes), PURGE_INTERVAL),
     Job(wrap_in_transaction(delete_idle_sessions), PURGE_INTERVAL),
     Job(wrap_in_transaction(delete_stopped_shares), PURGE_INTERVAL),
+    Job(wrap_in_transaction(delete_finished_transit_trips), PURGE_INTERVAL),
     Job(delete_consumed_broker_messages, PURGE_INTERVAL),
     Job(wrap_in_transaction(delete_expired_rate_counters), PURGE_INTERVAL),
     Job(wrap_in_transaction(delete_finished_notifications), PURGE_INTERVAL),

@@ -14,4 +14,5 @@ from sawa.models import sessions as sessions
 from sawa.models import shares as shares
 from sawa.models import timetables as timetables
 from sawa.models import traffic as traffic
+from sawa.models import transit_trips as transit_trips
 from sawa.models import users as users

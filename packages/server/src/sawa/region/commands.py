@@ -18,6 +18,7 @@ from sawa.errors.routing import RegionError
 from sawa.region import importer
 from sawa.region.routing_supervisor import supervise_routing
 from sawa.schemas.routing import DrivingSide
+from sawa.transit.timetable import Timetable
 
 region_cli = typer.Typer()
 
@@ -61,6 +62,15 @@ def interrupt_on_signals() -> None:
         signal.signal(signal_number, signal.default_int_handler)
 
 
+def describe_timetable(timetable: Timetable | None) -> str:
+    if timetable is None:
+        return "The region has no timetable; --gtfs adds one."
+    return (
+        f"The timetable has {len(timetable.stops):,} stops and {len(timetable.trips):,} trips, "
+        f"and runs until {timetable.feed.last_service_date}."
+    )
+
+
 @region_cli.command()
 def import_region(
     map_path: Annotated[
@@ -68,15 +78,24 @@ def import_region(
     ],
     time_zone: Annotated[str, typer.Option(help="An IANA name, such as Europe/London.")],
     driving_side: Annotated[DrivingSide, typer.Option(case_sensitive=False)],
+    # A list, because a repeated option would otherwise drop all feeds but the last silently.
+    feed_paths: Annotated[
+        list[Path] | None,
+        typer.Option("--gtfs", exists=True, dir_okay=False, help="A GTFS Schedule .zip file."),
+    ] = None,
 ) -> None:
     """Replace the region. If the import fails, the previous region stays in use."""
     interrupt_on_signals()
-    source = importer.RegionSource(map_path, time_zone, driving_side)
+    if feed_paths and len(feed_paths) > 1:
+        raise typer.BadParameter("a region has one feed; merge them first", param_hint="--gtfs")
+    feed_path = feed_paths[0] if feed_paths else None
+    source = importer.RegionSource(map_path, time_zone, driving_side, feed_path)
     with exit_on_error(), show_progress() as report_progress:
         settings = RegionSettings()
         engine = create_database_engine(settings.database_url)
         build = importer.import_region(engine, settings, source, report_progress)
     typer.echo(f"Imported {map_path.name} with {len(build.place_index.places):,} places.")
+    typer.echo(describe_timetable(build.timetable))
 
 
 @region_cli.command()

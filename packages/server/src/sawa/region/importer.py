@@ -17,6 +17,7 @@ import shapely
 from sqlalchemy import Engine
 from sqlmodel import Session, delete, text
 
+from sawa.adapters.clock import SystemClock
 from sawa.adapters.routing import Router
 from sawa.config.settings import RegionSettings
 from sawa.database.engine import open_transaction
@@ -25,13 +26,17 @@ from sawa.helpers.geo import LatLng
 from sawa.models.outings import TravelMode
 from sawa.models.regions import Region
 from sawa.region.files import RegionFiles, get_region_files
+from sawa.region.gtfs.feed import build_timetable, read_feed
 from sawa.region.osm_features import OsmFeature, read_osm_features
 from sawa.region.place_index import PlaceIndex, build_place_index, replace_place_index
 from sawa.region.tile_builder import build_tiles
 from sawa.region.traffic_reset import reset_traffic
+from sawa.region.transfer_walks import compute_transfer_walks
 from sawa.region.valhalla_process import run_temporary_router
 from sawa.schemas.routing import DrivingSide
 from sawa.services.regions import find_region
+from sawa.services.transit.timetables import replace_timetable
+from sawa.transit.timetable import Timetable
 
 VALIDATION_ROAD_COUNT = 20
 
@@ -43,6 +48,7 @@ class RegionSource:
     map_path: Path
     time_zone: str
     driving_side: DrivingSide
+    feed_path: Path | None = None
 
 
 @dataclass(frozen=True)
@@ -51,6 +57,7 @@ class RegionBuild:
 
     region: Region
     place_index: PlaceIndex
+    timetable: Timetable | None
 
 
 def read_map(source: RegionSource, files: RegionFiles) -> list[OsmFeature]:
@@ -91,6 +98,11 @@ def build_region(
     source: RegionSource, region_id: UUID, files: RegionFiles, report_progress: ProgressReporter
 ) -> RegionBuild:
     """Do the slow work, outside any transaction."""
+    feed, timetable = None, None
+    if source.feed_path:
+        report_progress("Reading the timetable")
+        feed = read_feed(source.feed_path)
+
     report_progress("Reading the map")
     features = read_map(source, files)
     roads = [feature for feature in features if feature.is_drivable_road]
@@ -104,7 +116,11 @@ def build_region(
     report_progress("Validating routes")
     with run_temporary_router(files) as router:
         validate_routing(router, roads)
-    return RegionBuild(region, place_index)
+        if feed:
+            report_progress("Computing the walks between stops")
+            transfer_walks = compute_transfer_walks(router, feed)
+            timetable = build_timetable(feed, transfer_walks, SystemClock().get_time())
+    return RegionBuild(region, place_index, timetable)
 
 
 def switch_region(session: Session, build: RegionBuild) -> Region | None:
@@ -113,6 +129,7 @@ def switch_region(session: Session, build: RegionBuild) -> Region | None:
     session.connection().execute(text("LOCK TABLE regions IN EXCLUSIVE MODE"))
     previous_region = find_region(session)
     replace_place_index(session, build.place_index)
+    replace_timetable(session, build.timetable)
     if previous_region is not None:
         reset_traffic(session, previous_region, build.region)
     session.exec(delete(Region))

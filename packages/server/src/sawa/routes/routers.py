@@ -9,6 +9,7 @@ from sawa.routes import (
     device_sessions,
     health,
     invite_codes,
+    itineraries,
     notifications,
     outings,
     photos,
@@ -19,6 +20,7 @@ from sawa.routes import (
     settings,
     shares,
     socket,
+    transit_trips,
 )
 
 ROUTERS = [
@@ -30,6 +32,7 @@ ROUTERS = [
     device_sessions.router,
     health.router,
     invite_codes.router,
+    itineraries.router,
     notifications.router,
     outings.router,
     photos.router,
@@ -40,4 +43,5 @@ ROUTERS = [
     settings.router,
     shares.router,
     socket.router,
+    transit_trips.router,
 ]

@@ -2,12 +2,14 @@
 
 from datetime import date
 from typing import Annotated, Literal
+from uuid import UUID
 
 from pydantic import Field
 
 from sawa.models.timetables import VehicleType
 from sawa.schemas.base import ApiModel, GeoPoint, SingleLineText, Timestamp
 
+MAX_ETA_SECONDS = 24 * 3600
 MAX_FEED_TEXT_LENGTH = 255
 MAX_LEG_COUNT = 9
 MAX_RIDE_STOP_COUNT = 500
@@ -68,3 +70,20 @@ class ItineraryChoices(ApiModel):
     time_zone: str = Field(description="The IANA time zone in which the app shows the times.")
     itineraries: list[Itinerary]
     walk_seconds: int | None = Field(description="The time to walk all the way, if that is near.")
+
+
+class TransitTripRequest(ApiModel):
+    id: UUID
+    share_id: UUID
+    legs: list[ItineraryLeg] = Field(min_length=1, max_length=MAX_LEG_COUNT)
+
+
+class TransitProgressReport(ApiModel):
+    leg_index: int = Field(ge=0)
+    current_stop_index: int | None = Field(
+        ge=0, description="The last stop that the ride reached. Null while walking or waiting."
+    )
+    eta_seconds: int | None = Field(
+        ge=0, le=MAX_ETA_SECONDS, description="Null after a missed stop or connection."
+    )
+    at: Timestamp = Field(description="By the server's clock. etaSeconds counts from it.")

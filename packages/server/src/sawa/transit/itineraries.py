@@ -2,6 +2,7 @@
 
 from datetime import UTC, datetime, timedelta
 from itertools import pairwise
+from typing import NamedTuple
 
 from sawa.helpers.geo import HasCoordinates
 from sawa.schemas.base import GeoPoint
@@ -10,6 +11,11 @@ from sawa.transit.choices import Journey, StopWalks
 from sawa.transit.index import TimetableIndex
 from sawa.transit.network import Ride
 from sawa.transit.timetable import BOARDING_BUFFER_SECONDS, Walk
+
+
+class TransferWalk(NamedTuple):
+    duration_seconds: int
+    distance_meters: int
 
 
 def build_itinerary(
@@ -44,7 +50,9 @@ def build_itinerary(
 def get_transfer_walk(index: TimetableIndex, from_stop_id: str, to_stop_id: str) -> Walk:
     transfers = index.transfers[from_stop_id]
     transfer_index = transfers.to_stop_ids.index(to_stop_id)
-    return Walk(transfers.walk_seconds[transfer_index], transfers.walk_meters[transfer_index])
+    return TransferWalk(
+        transfers.walk_seconds[transfer_index], transfers.walk_meters[transfer_index]
+    )
 
 
 def build_walk_leg(

@@ -16,6 +16,7 @@ from sawa.models.timetables import TransitFeed
 from sawa.schemas.transit import Itinerary, ItineraryChoices, ItinerarySearchRequest
 from sawa.services.regions import get_region
 from sawa.services.transit.timetables import find_feed, load_index
+from sawa.services.transit.walks import compute_stop_walks
 from sawa.transit.choices import (
     SEARCH_HORIZON_SECONDS,
     StopWalks,
@@ -99,8 +100,7 @@ def find_stop_walks(
         locator.find_stops(point, STOP_RADIUS_METERS)
         or locator.find_stops(point, REMOTE_STOP_RADIUS_METERS)
     )[:MAX_NEARBY_STOP_COUNT]
-    walks = router.compute_walks(point, stops)
-    return {stop.id: walk for stop, walk in zip(stops, walks, strict=True) if walk}
+    return compute_stop_walks(router, point, stops)
 
 
 def estimate_direct_walk_seconds(router: Router, request: ItinerarySearchRequest) -> int | None:

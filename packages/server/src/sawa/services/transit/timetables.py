@@ -1,11 +1,12 @@
 """Stores the region's timetable, and loads it as a searchable index."""
 
+from collections.abc import Sequence
 from datetime import date
 from functools import lru_cache
 from uuid import UUID
 
 from sqlalchemy import Engine
-from sqlmodel import Session, col, delete, select
+from sqlmodel import Session, SQLModel, col, delete, insert, select
 
 from sawa.errors.routing import RoutingError
 from sawa.models.timetables import (
@@ -25,10 +26,15 @@ def replace_timetable(session: Session, timetable: Timetable | None) -> None:
     for model in (TransitFeed, TransitStop, ServiceCalendar, ScheduledTrip, StopTransfers):
         session.exec(delete(model))
     if timetable:
-        session.add(timetable.feed)
+        insert_rows(session, [timetable.feed])
         for rows in (timetable.stops, timetable.calendars, timetable.trips, timetable.transfers):
-            session.add_all(rows)
-        session.flush()
+            insert_rows(session, rows)
+
+
+def insert_rows(session: Session, rows: Sequence[SQLModel]) -> None:
+    """Insert in bulk, without attaching `rows` to `session`."""
+    values = [row.model_dump(exclude_none=True) for row in rows]
+    session.connection().execute(insert(type(rows[0])), values)
 
 
 def find_feed(session: Session) -> TransitFeed | None:
