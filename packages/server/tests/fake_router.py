@@ -33,8 +33,9 @@ class FakeRouter:
         )
         return [edge]
 
-    def locate_edge(self, point, heading):
+    def locate_edges(self, points):
         self._raise_error()
+        return [None] * len(points)
 
     def compute_walks(self, origin, destinations):
         self._raise_error()

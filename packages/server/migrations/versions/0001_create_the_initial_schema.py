@@ -12,6 +12,14 @@ down_revision = None
 def upgrade() -> None:
     op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
     op.create_table(
+        "live_speeds",
+        sa.Column("edge_id", sa.BigInteger(), nullable=False),
+        sa.Column("speed_mps", sa.Float(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("edge_id"),
+        prefixes=["UNLOGGED"],
+    )
+    op.create_table(
         "places",
         sa.Column("id", sa.Integer(), nullable=False),
         sa.Column(
@@ -132,6 +140,20 @@ def upgrade() -> None:
         sa.Column("walk_meters", sa.ARRAY(sa.Integer()), nullable=False),
         sa.PrimaryKeyConstraint("from_stop_id"),
     )
+    op.create_table(
+        "traffic_samples",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("edge_id", sa.BigInteger(), nullable=False),
+        sa.Column("speed_mps", sa.Float(), nullable=False),
+        sa.Column("minute", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("driver_digest", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+        prefixes=["UNLOGGED"],
+    )
+    op.create_index(
+        op.f("ix_traffic_samples_driver_digest"), "traffic_samples", ["driver_digest"], unique=False
+    )
+    op.create_index(op.f("ix_traffic_samples_minute"), "traffic_samples", ["minute"], unique=False)
     op.create_table(
         "transit_feeds",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -332,6 +354,39 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id"),
     )
     op.create_table(
+        "road_report_subscriptions",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id"),
+        prefixes=["UNLOGGED"],
+    )
+    op.create_table(
+        "road_reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("POLICE", "CRASH", "HAZARD", "STOPPED_VEHICLE", name="roadreporttype"),
+            nullable=False,
+        ),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
+        sa.Column("heading", sa.Float(), nullable=True),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("confirms", sa.Integer(), nullable=False),
+        sa.Column("denies", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_road_reports_expires_at"), "road_reports", ["expires_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_road_reports_reporter_id"), "road_reports", ["reporter_id"], unique=False
+    )
+    op.create_table(
         "user_settings",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("voice_alerts", sa.Boolean(), nullable=False),
@@ -525,6 +580,20 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("outing_id", "user_id"),
     )
     op.create_index(op.f("ix_participants_user_id"), "participants", ["user_id"], unique=False)
+    op.create_table(
+        "road_report_votes",
+        sa.Column("report_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("is_confirmed", sa.Boolean(), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=True),
+        sa.Column("filed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(["report_id"], ["road_reports.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("report_id", "user_id"),
+    )
+    op.create_index(
+        op.f("ix_road_report_votes_user_id"), "road_report_votes", ["user_id"], unique=False
+    )
     op.create_table(
         "transit_trips",
         sa.Column("id", sa.Uuid(), nullable=False),

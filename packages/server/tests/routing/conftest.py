@@ -2,7 +2,27 @@
 
 import pytest
 
+from sawa.region.files import get_region_files
+from sawa.region.traffic_file import write_live_speeds
+from tests.drivers import Driver
+from tests.factories.users import create_user
+
 
 @pytest.fixture
-def router(valhalla_router, sample_region):
-    return valhalla_router
+def router(settings, valhalla_router, sample_region):
+    yield valhalla_router
+    # The next test uses the same Valhalla.
+    write_live_speeds(get_region_files(settings, sample_region.id).traffic_path, {})
+
+
+@pytest.fixture
+def create_driver(client, clock, session):
+    def create_user_with_phone(**user_fields):
+        return Driver(client, clock, create_user(session, **user_fields))
+
+    return create_user_with_phone
+
+
+@pytest.fixture
+def driver(client, clock, user):
+    return Driver(client, clock, user)

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Protocol
 
-from sawa.helpers.geo import HasCoordinates
+from sawa.helpers.geo import HasCoordinates, HasHeading
 from sawa.models.outings import TravelMode
 from sawa.models.traffic import RoadClass
 from sawa.schemas.routing import DrivingSide, ManoeuvreModifier, ManoeuvreType
@@ -79,8 +79,8 @@ class Router(Protocol):
     def list_route_edges(self, polyline: str) -> list[RouteEdge]:
         """Return the edges that a car follows along `polyline`, in order."""
 
-    def locate_edge(self, point: HasCoordinates, heading: float) -> RoadEdge | None:
-        """Return the edge that a car at `point` follows towards `heading`."""
+    def locate_edges(self, points: Sequence[HasHeading]) -> list[RoadEdge | None]:
+        """Return the edge that a car at each point follows, or None where there is none."""
 
     def compute_walks(
         self, origin: HasCoordinates, destinations: Sequence[HasCoordinates]

@@ -17,7 +17,7 @@ from sawa.adapters.valhalla_responses import (
     parse_walk,
 )
 from sawa.errors.routing import RoutingError
-from sawa.helpers.geo import HasCoordinates
+from sawa.helpers.geo import HasCoordinates, HasHeading
 from sawa.models.outings import TravelMode
 
 REQUEST_TIMEOUT_SECONDS = 3
@@ -31,6 +31,8 @@ MAX_POINTS_PER_REQUEST = 500
 COSTINGS = {TravelMode.DRIVE: "auto", TravelMode.WALK: "pedestrian"}
 # Live speeds apply only to a request that departs now.
 DEPART_NOW = {"type": 0}
+# By default, a point within 5 m of a junction matches every edge that meets there.
+NO_JUNCTION_SNAPPING = {"node_snap_tolerance": 0}
 EDGE_ATTRIBUTES = [
     "edge.id",
     "edge.road_class",
@@ -102,14 +104,16 @@ class ValhallaRouter:
         edges = self._post_action("trace_attributes", request)["edges"]
         return [parse_route_edge(edge) for edge in edges]
 
-    def locate_edge(self, point: HasCoordinates, heading: float) -> RoadEdge | None:
-        request = {
-            "locations": [build_location(point, ON_ROAD_DISTANCE_METERS, heading)],
-            "costing": COSTINGS[TravelMode.DRIVE],
-            "verbose": True,
-        }
-        candidates = self._post_action("locate", request)[0]["edges"]
-        return parse_located_edge(candidates[0]) if candidates else None
+    def locate_edges(self, points: Sequence[HasHeading]) -> list[RoadEdge | None]:
+        locations = [
+            build_location(point, ON_ROAD_DISTANCE_METERS, point.heading) | NO_JUNCTION_SNAPPING
+            for point in points
+        ]
+        results = self._post_locate(locations, TravelMode.DRIVE, is_verbose=True)
+        return [
+            parse_located_edge(result, point.heading)
+            for result, point in zip(results, points, strict=True)
+        ]
 
     def compute_walks(
         self, origin: HasCoordinates, destinations: Sequence[HasCoordinates]
@@ -126,14 +130,18 @@ class ValhallaRouter:
         return walks
 
     def check_walkable(self, points: Sequence[HasCoordinates]) -> list[bool]:
-        results = []
-        for batch in batched(points, MAX_POINTS_PER_REQUEST):
-            request = {
-                "locations": [build_location(point) for point in batch],
-                "costing": COSTINGS[TravelMode.WALK],
-            }
-            results += self._post_action("locate", request)
+        locations = [build_location(point) for point in points]
+        results = self._post_locate(locations, TravelMode.WALK, is_verbose=False)
         return [bool(result["edges"]) for result in results]
+
+    def _post_locate(
+        self, locations: Sequence[JsonObject], travel_mode: TravelMode, is_verbose: bool
+    ) -> list[JsonObject]:
+        results = []
+        for batch in batched(locations, MAX_POINTS_PER_REQUEST):
+            request = {"locations": batch, "costing": COSTINGS[travel_mode], "verbose": is_verbose}
+            results += self._post_action("locate", request)
+        return results
 
     def _post_action(self, action: str, request: JsonObject) -> Any:  # noqa: ANN401
         try:

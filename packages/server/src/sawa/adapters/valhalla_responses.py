@@ -4,6 +4,7 @@ from typing import Any
 
 from sawa.adapters.routing import RoadEdge, RouteEdge, RouteStep, Walk
 from sawa.errors.routing import NoRouteError, OutsideRegionError, RoutingError
+from sawa.helpers.geo import is_same_direction
 from sawa.models.traffic import RoadClass
 from sawa.schemas.routing import DrivingSide, ManoeuvreModifier, ManoeuvreType
 
@@ -59,12 +60,16 @@ def parse_route_edge(edge: JsonObject) -> RouteEdge:
     )
 
 
-def parse_located_edge(candidate: JsonObject) -> RoadEdge:
-    return RoadEdge(
-        id=candidate["edge_id"]["value"],
-        road_class=RoadClass(candidate["edge"]["classification"]["classification"]),
-        default_speed_mps=candidate["edge"]["speeds"]["default"] / KPH_PER_MPS,
-    )
+def parse_located_edge(result: JsonObject, heading: float | None) -> RoadEdge | None:
+    """When no edge runs towards `heading`, Valhalla returns those of the other directions."""
+    for candidate in result["edges"] or []:
+        if is_same_direction(candidate["heading"], heading):
+            return RoadEdge(
+                id=candidate["edge_id"]["value"],
+                road_class=RoadClass(candidate["edge"]["classification"]["classification"]),
+                default_speed_mps=candidate["edge"]["speeds"]["default"] / KPH_PER_MPS,
+            )
+    return None
 
 
 def parse_walk(cell: JsonObject) -> Walk | None:

@@ -2,15 +2,18 @@
 
 from collections.abc import Iterator
 from contextlib import contextmanager
-from enum import IntEnum
+from enum import IntEnum, unique
 
 from sqlalchemy import Engine
 from sqlmodel import func, select
 
 
+@unique
 class LockId(IntEnum):
     SHARING = 1
     ESTIMATE_JOB = 2
+    TRAFFIC_JOB = 3
+    ROAD_REPORTS = 4
 
 
 @contextmanager

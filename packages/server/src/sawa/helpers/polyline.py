@@ -10,6 +10,8 @@ POLYLINE_PRECISION = 6
 CHUNK_BIT_COUNT = 5
 CONTINUATION_BIT = 1 << CHUNK_BIT_COUNT
 ASCII_OFFSET = 63
+# At least two points. A point is two numbers; a number is up to five chunks, then a final one.
+POLYLINE_PATTERN = r"^(([_-~]{0,5}[?-^]){2}){2,}$"
 
 
 def parse_polyline(polyline: str) -> list[LatLng]:

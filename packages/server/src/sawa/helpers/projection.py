@@ -1,6 +1,7 @@
 """A flat approximation of the Earth around one point, accurate over the size of a region."""
 
 import math
+from collections.abc import Sequence
 
 from sawa.helpers.geo import EARTH_RADIUS_METERS, HasCoordinates, LatLng
 
@@ -25,3 +26,13 @@ class LocalProjection:
             self._origin.lat + y / METERS_PER_LAT_DEGREE,
             self._origin.lng + x / self._meters_per_lng_degree,
         )
+
+
+def compute_bounds(points: Sequence[HasCoordinates], margin_meters: float) -> tuple[LatLng, LatLng]:
+    """Return the south-west and north-east corners of the box around `points`."""
+    lats, lngs = [point.lat for point in points], [point.lng for point in points]
+    south_west, north_east = LatLng(min(lats), min(lngs)), LatLng(max(lats), max(lngs))
+    return (
+        LocalProjection(south_west).unproject_point(-margin_meters, -margin_meters),
+        LocalProjection(north_east).unproject_point(margin_meters, margin_meters),
+    )

@@ -7,7 +7,8 @@ from sawa.database.engine import open_transaction
 from sawa.database.locks import LockId, try_lock
 from sawa.runtime import Runtime
 from sawa.services.estimates import DueEstimate, Estimate, list_due_estimates, record_estimates
-from sawa.services.travel_times import estimate_travel_seconds, load_speed_profile
+from sawa.services.traffic.speed_profile import load_speed_profile
+from sawa.services.travel_times import estimate_travel_seconds
 
 CONCURRENT_ROUTE_COUNT = 4
 ESTIMATES_PER_TRANSACTION = 20

@@ -6,27 +6,36 @@ from sawa.jobs.broker_cleanup import delete_consumed_broker_messages
 from sawa.jobs.definition import Job, wrap_in_transaction
 from sawa.jobs.estimates import refresh_estimates
 from sawa.jobs.sign_in_codes import retry_unsent_sign_in_codes, send_sign_in_code
+from sawa.jobs.traffic import REGION_QUEUE, refresh_live_traffic
 from sawa.services.device_sessions import delete_idle_sessions
 from sawa.services.invite_codes import delete_expired_join_codes
 from sawa.services.notifications import delete_finished_notifications
 from sawa.services.outings.state import close_expired_outings
 from sawa.services.rate_limits import delete_expired_rate_counters
+from sawa.services.road_reports.lifecycle import delete_expired_reports
+from sawa.services.road_reports.subscriptions import delete_expired_report_subscriptions
 from sawa.services.shares.lifecycle import delete_stopped_shares, stop_expired_shares
 from sawa.services.sign_in import delete_expired_challenges
+from sawa.services.traffic.samples import delete_expired_samples
 from sawa.services.transit.trips import delete_finished_transit_trips
 
 ESTIMATE_INTERVAL = timedelta(seconds=2)
 DEADLINE_INTERVAL = timedelta(seconds=5)
+TRAFFIC_INTERVAL = timedelta(seconds=10)
 PURGE_INTERVAL = timedelta(minutes=5)
 
 JOBS = [
     Job(send_sign_in_code),
     Job(retry_unsent_sign_in_codes, DEADLINE_INTERVAL),
     Job(refresh_estimates, ESTIMATE_INTERVAL),
+    Job(refresh_live_traffic, TRAFFIC_INTERVAL, REGION_QUEUE),
+    Job(wrap_in_transaction(delete_expired_samples), TRAFFIC_INTERVAL),
     Job(wrap_in_transaction(stop_expired_shares), DEADLINE_INTERVAL),
     Job(wrap_in_transaction(close_expired_outings), DEADLINE_INTERVAL),
     Job(wrap_in_transaction(delete_expired_challenges), PURGE_INTERVAL),
     Job(wrap_in_transaction(delete_expired_join_codes), PURGE_INTERVAL),
+    Job(wrap_in_transaction(delete_expired_reports), PURGE_INTERVAL),
+    Job(wrap_in_transaction(delete_expired_report_subscriptions), PURGE_INTERVAL),
     Job(wrap_in_transaction(delete_idle_sessions), PURGE_INTERVAL),
     Job(wrap_in_transaction(delete_stopped_shares), PURGE_INTERVAL),
     Job(wrap_in_transaction(delete_finished_transit_trips), PURGE_INTERVAL),

@@ -1,6 +1,8 @@
 """Road speeds: the samples of drivers, and the live and typical speeds derived from them."""
 
+from datetime import datetime
 from enum import StrEnum, auto
+from uuid import UUID
 
 from sqlmodel import BigInteger, Field, SQLModel
 
@@ -18,6 +20,29 @@ class RoadClass(StrEnum):
     SERVICE_OTHER = auto()
 
 
+class TrafficSample(SQLModel, table=True):
+    """UNLOGGED keeps samples out of the write-ahead log, and so out of replicas and archives."""
+
+    __tablename__ = "traffic_samples"
+    __table_args__ = ({"prefixes": ["UNLOGGED"]},)
+
+    id: UUID = Field(primary_key=True)
+    edge_id: int = Field(sa_type=BigInteger)
+    speed_mps: float
+    minute: datetime = Field(index=True)
+    # Tells the drivers of one edge apart. It differs on every edge, so samples form no track.
+    driver_digest: str = Field(index=True)
+
+
+class LiveSpeed(SQLModel, table=True):
+    __tablename__ = "live_speeds"
+    __table_args__ = ({"prefixes": ["UNLOGGED"]},)
+
+    edge_id: int = Field(primary_key=True, sa_type=BigInteger)
+    speed_mps: float
+    expires_at: datetime
+
+
 class TypicalSpeed(SQLModel, table=True):
     __tablename__ = "typical_speeds"
 
@@ -26,4 +51,5 @@ class TypicalSpeed(SQLModel, table=True):
     hour: int = Field(primary_key=True)
     speed_sum_mps: float
     sample_count: int = Field(sa_type=BigInteger)
+    # A driver counts at most once an hour.
     drive_count: int

@@ -16,10 +16,12 @@ from sawa.routes import (
     places,
     positions,
     profile,
+    road_reports,
     routing,
     settings,
     shares,
     socket,
+    traffic,
     transit_trips,
 )
 
@@ -39,9 +41,11 @@ ROUTERS = [
     places.router,
     positions.router,
     profile.router,
+    road_reports.router,
     routing.router,
     settings.router,
     shares.router,
     socket.router,
     transit_trips.router,
+    traffic.router,
 ]

@@ -48,6 +48,8 @@ TypedCode = Annotated[str, Field(max_length=MAX_TYPED_CODE_LENGTH), AfterValidat
 Timestamp = Annotated[AwareDatetime, AfterValidator(convert_to_utc)]
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
+# Degrees clockwise from north.
+Heading = Annotated[float, Field(ge=0, le=360)]
 
 
 class GeoPoint(ApiModel):

@@ -10,6 +10,7 @@ from sawa.schemas.base import ApiModel
 from sawa.schemas.errors import ErrorBody
 from sawa.schemas.notifications import NotificationResponse
 from sawa.schemas.resources import ResourceName
+from sawa.schemas.road_reports import RoadReportEvent
 from sawa.schemas.shares import EtaEvent, PositionEvent, PositionUpdateEvent
 
 
@@ -65,6 +66,7 @@ type ServerEvent = Annotated[
     | PositionEvent
     | ReadyEvent
     | RefusalEvent
-    | ResourceChangedEvent,
+    | ResourceChangedEvent
+    | RoadReportEvent,
     Field(discriminator="type"),
 ]

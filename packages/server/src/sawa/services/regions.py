@@ -5,10 +5,15 @@ from zoneinfo import ZoneInfo
 
 from sqlmodel import Session, select
 
-from sawa.errors.routing import RegionMissingError
+from sawa.errors.routing import OutsideRegionError, RegionMissingError
+from sawa.helpers.geo import HasCoordinates, LatLng
+from sawa.helpers.projection import compute_bounds
 from sawa.models.regions import Region
 from sawa.schemas.base import GeoPoint
 from sawa.schemas.places import RegionResponse
+
+# The bounds follow the outermost roads, and a fix on one of them can fall beyond it.
+BOUNDS_MARGIN_METERS = 100
 
 
 def find_region(session: Session) -> Region | None:
@@ -20,6 +25,14 @@ def get_region(session: Session) -> Region:
     if region is None:
         raise RegionMissingError("No region is imported; run `sawa import-region`")
     return region
+
+
+def require_point_in_region(session: Session, point: HasCoordinates) -> None:
+    region = get_region(session)
+    corners = [LatLng(region.south, region.west), LatLng(region.north, region.east)]
+    (south, west), (north, east) = compute_bounds(corners, BOUNDS_MARGIN_METERS)
+    if not (south <= point.lat <= north and west <= point.lng <= east):
+        raise OutsideRegionError("The point is outside the bounds of the region")
 
 
 def describe_region(session: Session) -> RegionResponse:

@@ -1,33 +1,11 @@
 """Estimates travel times from the router's routes and the speeds that drivers reach."""
 
-from collections.abc import Mapping
-from dataclasses import dataclass
-from datetime import datetime
-
-from sqlmodel import Session
-
-from sawa.adapters.routing import RouteEdge, Router
+from sawa.adapters.routing import Router
 from sawa.errors.routing import RoutingError
 from sawa.helpers.geo import HasCoordinates
 from sawa.models.outings import TravelMode
-from sawa.models.traffic import RoadClass
 from sawa.schemas.routing import TravelTimesRequest, TravelTimesResponse
-from sawa.services.typical_speeds import load_typical_speeds_mps
-
-
-@dataclass(frozen=True)
-class SpeedProfile:
-    """The speeds at one moment. It is independent of any session, and threads can share it."""
-
-    typical_speeds_mps: Mapping[RoadClass, float]
-
-    def compute_edge_seconds(self, edge: RouteEdge) -> float:
-        speed_mps = self.typical_speeds_mps.get(edge.road_class, edge.default_speed_mps)
-        return edge.length_meters / speed_mps + edge.turn_seconds
-
-
-def load_speed_profile(session: Session, now: datetime) -> SpeedProfile:
-    return SpeedProfile(load_typical_speeds_mps(session, now))
+from sawa.services.traffic.speed_profile import SpeedProfile
 
 
 def estimate_travel_seconds(

@@ -1,0 +1,1 @@
+"""Road reports: police, crashes, hazards and stopped vehicles."""

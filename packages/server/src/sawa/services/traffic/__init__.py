@@ -1,0 +1,1 @@
+"""Traffic: drivers' samples, and the live and typical speeds derived from them."""
