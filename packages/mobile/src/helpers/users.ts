@@ -17,3 +17,7 @@ export function getInitial(displayName: string): string {
   const [firstCharacter = ''] = displayName.trim();
   return firstCharacter.toUpperCase();
 }
+
+export function deduplicateUsers(users: UserSummary[]): UserSummary[] {
+  return [...new Map(users.map(user => [user.id, user])).values()];
+}

@@ -1,4 +1,5 @@
 // Shows a short notice at the top of the screen.
+import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 interface Banner {
@@ -12,6 +13,7 @@ const NOTICE_DURATION_MS = 10_000;
 const CONFIRMATION_DURATION_MS = 4000;
 
 export function showBanner({ title, body, onPress }: Banner): void {
+  AccessibilityInfo.announceForAccessibility([title, body].join(' '));
   Toast.show({
     type: BANNER_TOAST_TYPE,
     text1: title,

@@ -21,3 +21,11 @@ export function getDestinationPoint(
 ): GeoPoint {
   return { lat: outing.destLat, lng: outing.destLng };
 }
+
+/** An ended outing is still open while an answer or a trip can resume it. */
+export function isOutingOpen(outing: OutingResponse, nowMs: number): boolean {
+  const { closesAt, endedAt } = outing;
+  return (
+    Date.parse(closesAt) > Math.max(nowMs, endedAt ? Date.parse(endedAt) : 0)
+  );
+}

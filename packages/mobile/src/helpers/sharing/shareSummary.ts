@@ -2,17 +2,15 @@
 import type { TFunction } from 'i18next';
 import type { OwnShareResponse } from '../../services/api/generatedApi';
 import type { Formatters } from '../formatting/formatters';
-import { getDisplayName } from '../users';
+import { deduplicateUsers, getDisplayName } from '../users';
 
 export function describeAudience(
   shares: OwnShareResponse[],
   t: TFunction,
   formatters: Formatters
 ): string {
-  const usersById = new Map(
-    shares.flatMap(share => share.audienceUsers).map(user => [user.id, user])
-  );
-  const names = [...usersById.values()].map(user => getDisplayName(user, t));
+  const users = deduplicateUsers(shares.flatMap(share => share.audienceUsers));
+  const names = users.map(user => getDisplayName(user, t));
   return names.length === 0
     ? t('sharing.estimateOnly')
     : t('sharing.sharingWith', { names: formatters.formatNameList(names) });

@@ -35,3 +35,7 @@ export function isApiError(error: unknown): error is ApiError {
 export function isTransientError(error: unknown): boolean {
   return !isApiError(error) || TRANSIENT_ERROR_CODES.includes(error.code);
 }
+
+export function hasErrorCode(error: unknown, code: ApiError['code']): boolean {
+  return isApiError(error) && error.code === code;
+}

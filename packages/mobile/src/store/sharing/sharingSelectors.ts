@@ -1,6 +1,9 @@
 // Reads the user's own open shares.
 import { createSelector } from '@reduxjs/toolkit';
-import { generatedApi } from '../../services/api/generatedApi';
+import {
+  generatedApi,
+  type OwnShareResponse,
+} from '../../services/api/generatedApi';
 import { selectIsForeground } from '../connection/connectionSlice';
 import type { RootState } from '../types';
 
@@ -19,6 +22,13 @@ export const selectOpenShares = createSelector(
 export const selectSendingShares = createSelector([selectOpenShares], shares =>
   shares.filter(share => share.isSendingDevice)
 );
+
+export function selectOutingShare(
+  state: RootState,
+  outingId: string
+): OwnShareResponse | undefined {
+  return selectOpenShares(state).find(share => share.outingId === outingId);
+}
 
 export function selectHasUnconfirmedStop(state: RootState): boolean {
   return state.sharing.stops.some(stop => !stop.isConfirmed);

@@ -1,5 +1,6 @@
 // Starts and extends the user's shares.
 import { MINUTE_MS } from '../../config/time';
+import type { SharingWindow } from '../../helpers/sharing/sharingWindow';
 import {
   generatedApi,
   type TripStartRequest,
@@ -7,12 +8,28 @@ import {
 import type { AppThunk } from '../types';
 import { selectOpenShares } from './sharingSelectors';
 
+export interface Trip extends Omit<
+  TripStartRequest,
+  'shareMode' | 'customMinutes'
+> {
+  sharingWindow: SharingWindow;
+}
+
 export const SHARE_EXTENSION_MINUTES = 15;
 
 const { endpoints, util } = generatedApi;
 
 /** Rejects with an ApiError. GPS starts without waiting for the list of shares to be refetched. */
-export function startTrip(request: TripStartRequest): AppThunk<Promise<void>> {
+export function startTrip({
+  sharingWindow,
+  ...trip
+}: Trip): AppThunk<Promise<void>> {
+  const { shareMode, customMinutes } = sharingWindow;
+  const request = {
+    ...trip,
+    shareMode,
+    customMinutes: shareMode === 'custom' ? customMinutes : null,
+  };
   return async dispatch => {
     const share = await dispatch(
       endpoints.startTrip.initiate(request, { track: false })

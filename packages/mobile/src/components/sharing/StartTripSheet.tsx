@@ -1,0 +1,111 @@
+// Start my trip: the travel mode, the duration and the audience, prefilled.
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  findParticipant,
+  getDestinationPoint,
+} from '../../helpers/outings/participants';
+import { buildAudienceOptions } from '../../helpers/sharing/audience';
+import { buildSharingWindow } from '../../helpers/sharing/sharingWindow';
+import { useAsyncAction } from '../../hooks/common/useAsyncAction';
+import { useRequestId } from '../../hooks/common/useRequestId';
+import { useOwnPoint } from '../../hooks/location/useOwnPoint';
+import { useSession } from '../../hooks/session/useSession';
+import {
+  useGetTravelTimesQuery,
+  type OutingResponse,
+} from '../../services/api/generatedApi';
+import { selectCirclePeers } from '../../store/circles/circleSelectors';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { startTrip } from '../../store/sharing/sharingThunks';
+import { Button } from '../common/Button';
+import { ErrorNotice } from '../common/ErrorNotice';
+import { ModalSheet } from '../common/ModalSheet';
+import { Section } from '../common/Section';
+import { UserPills } from '../contacts/UserPills';
+import { SharingWindowPicker } from './SharingWindowPicker';
+import { TravelModeSelector } from './TravelModeSelector';
+
+interface StartTripSheetProps {
+  outing: OutingResponse;
+  onClose(): void;
+}
+
+export function StartTripSheet({
+  outing,
+  onClose,
+}: StartTripSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { profile } = useSession();
+  const { getRequestId } = useRequestId();
+  const { candidates, defaultIds } = buildAudienceOptions(
+    outing,
+    useAppSelector(selectCirclePeers),
+    profile
+  );
+
+  const [travelMode, setTravelMode] = useState(
+    findParticipant(outing, profile.id)?.travelMode ?? 'drive'
+  );
+  const [sharingWindow, setSharingWindow] = useState(
+    buildSharingWindow(outing.shareMode, outing.startAt, outing.shareUntil)
+  );
+  const [audience, setAudience] = useState(defaultIds);
+
+  const origin = useOwnPoint();
+  const { data: travelTimes } = useGetTravelTimesQuery(
+    origin ? { origin, destination: getDestinationPoint(outing) } : skipToken
+  );
+
+  const start = useAsyncAction(async () => {
+    const trip = { outingId: outing.id, travelMode, sharingWindow, audience };
+    await dispatch(startTrip({ ...trip, id: getRequestId(trip) }));
+    onClose();
+  });
+
+  return (
+    <ModalSheet
+      title={t('sharing.startTrip')}
+      onClose={onClose}
+      footer={
+        <>
+          <ErrorNotice error={start.error} />
+          <Button
+            label={t('sharing.startSharing')}
+            isLoading={start.isRunning}
+            onPress={start.run}
+          />
+        </>
+      }
+    >
+      <TravelModeSelector
+        options={[
+          { mode: 'drive', seconds: travelTimes?.driveSeconds },
+          { mode: 'walk', seconds: travelTimes?.walkSeconds },
+        ]}
+        value={travelMode}
+        onChange={setTravelMode}
+      />
+      <Section title={t('sharing.window')}>
+        <SharingWindowPicker
+          value={sharingWindow}
+          onChange={setSharingWindow}
+        />
+      </Section>
+      <Section
+        title={t('sharing.audience')}
+        hint={t(
+          candidates.length > 0 ? 'sharing.audienceHint' : 'sharing.noAudience'
+        )}
+      >
+        <UserPills
+          users={candidates}
+          selectedIds={audience}
+          onChange={setAudience}
+        />
+      </Section>
+    </ModalSheet>
+  );
+}

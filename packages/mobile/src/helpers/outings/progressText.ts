@@ -1,0 +1,67 @@
+// Words one participant's progress, and the headline of a whole outing.
+import type { TFunction } from 'i18next';
+import type { OutingResponse } from '../../services/api/generatedApi';
+import type { Formatters } from '../formatting/formatters';
+import {
+  listProgressByArrival,
+  type ParticipantProgress,
+} from './participantProgress';
+import { isAttending } from './participants';
+
+export interface WordingContext {
+  t: TFunction;
+  formatters: Formatters;
+  nowMs: number;
+}
+
+export function describeProgress(
+  { phase, participant }: ParticipantProgress,
+  { t, formatters, nowMs }: WordingContext
+): string {
+  if (phase === 'noSignal') {
+    return t('outings.phases.noSignal', {
+      elapsedTime: formatters.formatElapsedTime(
+        participant.etaUpdatedAt ?? nowMs,
+        nowMs
+      ),
+    });
+  }
+  return t(`outings.phases.${phase === 'estimated' ? 'onTheWay' : phase}`);
+}
+
+export function describeOutingProgress(
+  outing: OutingResponse,
+  { t, formatters, nowMs }: WordingContext
+): string {
+  const attendees = listProgressByArrival(
+    outing.participants.filter(isAttending),
+    nowMs
+  );
+  const total = attendees.length;
+  const arrivedCount = attendees.filter(
+    ({ phase }) => phase === 'arrived'
+  ).length;
+  const arrivalTimesMs = attendees.flatMap(
+    ({ arrivalTimeMs }) => arrivalTimeMs ?? []
+  );
+
+  if (total > 0 && arrivedCount === total) {
+    return t('outings.headlines.allArrived');
+  }
+  if (outing.state === 'ended') {
+    return t('outings.headlines.ended');
+  }
+  if (arrivalTimesMs.length > 0) {
+    const known = arrivedCount + arrivalTimesMs.length;
+    const time = formatters.formatClockTime(Math.max(...arrivalTimesMs));
+    return known === total
+      ? t('outings.headlines.allThereBy', { time })
+      : t('outings.headlines.someThereBy', { known, total, time });
+  }
+  if (arrivedCount > 0) {
+    return t('outings.headlines.someArrived', { arrivedCount, total });
+  }
+  return attendees.every(({ phase }) => phase === 'accepted')
+    ? t('outings.headlines.notStarted')
+    : t('outings.headlines.noEstimates');
+}

@@ -1,0 +1,54 @@
+// The tabs of a signed-in user.
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import MapIcon from 'lucide-react-native/icons/map';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, type IconGlyph } from '../components/common/Icon';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { usePalette } from '../context/AppearanceContext';
+import { typography } from '../theme/tokens';
+import { MainTabBar } from './MainTabBar';
+import type { TabRouteParams } from './routeParams';
+
+const Tabs = createBottomTabNavigator<TabRouteParams>();
+const TAB_BAR_HEIGHT = 58;
+
+function buildTabOptions(
+  title: string,
+  glyph: IconGlyph
+): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ focused }) => (
+      <Icon glyph={glyph} color={focused ? 'accent' : 'secondaryText'} />
+    ),
+  };
+}
+
+export function MainTabs(): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tabs.Navigator
+      tabBar={props => <MainTabBar {...props} />}
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: palette.secondaryText,
+        tabBarLabelStyle: { fontSize: typography.detail.fontSize },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+      }}
+    >
+      <Tabs.Screen
+        name="Home"
+        component={HomeScreen}
+        options={buildTabOptions(t('common.tabs.home'), MapIcon)}
+      />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,61 @@
+// The stack of screens. Each phase of the session has its own set.
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { ProfileSetupScreen } from '../screens/auth/ProfileSetupScreen';
+import { SignInCodeScreen } from '../screens/auth/SignInCodeScreen';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
+import { ContactsScreen } from '../screens/contacts/ContactsScreen';
+import { EnterCodeScreen } from '../screens/contacts/EnterCodeScreen';
+import { EditOutingScreen } from '../screens/outings/EditOutingScreen';
+import { NewOutingScreen } from '../screens/outings/NewOutingScreen';
+import { OutingScreen } from '../screens/outings/OutingScreen';
+import { AccountSettingsScreen } from '../screens/settings/AccountSettingsScreen';
+import type { SessionPhase } from '../store/session/sessionSelectors';
+import { MainTabs } from './MainTabs';
+import type { RootRouteParams } from './routeParams';
+
+interface RootNavigatorProps {
+  phase: SessionPhase;
+}
+
+const Stack = createNativeStackNavigator<RootRouteParams>();
+
+export function RootNavigator({ phase }: RootNavigatorProps): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {phase === 'signedOut' && (
+        <>
+          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
+        </>
+      )}
+      {phase === 'profileSetup' && (
+        <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+      )}
+      {phase === 'active' && (
+        <>
+          <Stack.Screen name="Tabs" component={MainTabs} />
+          <Stack.Screen
+            name="AccountSettings"
+            component={AccountSettingsScreen}
+          />
+          <Stack.Screen name="Contacts" component={ContactsScreen} />
+          <Stack.Screen name="EditOuting" component={EditOutingScreen} />
+          <Stack.Screen
+            name="EnterCode"
+            component={EnterCodeScreen}
+            getId={({ params }) => params?.code}
+          />
+          <Stack.Screen name="NewOuting" component={NewOutingScreen} />
+          <Stack.Screen
+            name="Outing"
+            component={OutingScreen}
+            getId={({ params }) => params.outingId}
+          />
+        </>
+      )}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,28 @@
+// The screen that each `sawa://` link opens.
+import {
+  getActionFromState,
+  getStateFromPath,
+  type LinkingOptions,
+  type NavigationAction,
+} from '@react-navigation/native';
+import { LINK_PREFIX } from '../config/links';
+import type { RootRouteParams } from './routeParams';
+
+const LINK_CONFIG: LinkingOptions<RootRouteParams>['config'] = {
+  screens: {
+    Contacts: 'contacts',
+    EnterCode: 'invite/:code',
+    Outing: 'outings/:outingId',
+    Tabs: {
+      screens: {
+        Home: { path: 'home', alias: ['shares'] },
+      },
+    },
+  },
+};
+
+/** Returns undefined for a link that names no screen. */
+export function parseLink(url: string): NavigationAction | undefined {
+  const state = getStateFromPath(url.slice(LINK_PREFIX.length), LINK_CONFIG);
+  return state && getActionFromState(state);
+}

@@ -1,0 +1,68 @@
+// Home: a map of the people who are sharing, under a sheet of outings.
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryState } from '../../components/common/QueryState';
+import { RowCard } from '../../components/common/RowCard';
+import { Section } from '../../components/common/Section';
+import { MapSheetLayout } from '../../components/map/MapSheetLayout';
+import { OwnPositionMarker } from '../../components/map/OwnPositionMarker';
+import { OutingList } from '../../components/outings/OutingList';
+import { LocationNotices } from '../../components/permissions/LocationNotices';
+import { SettingsButton } from '../../components/settings/SettingsButton';
+import { ShareMarker } from '../../components/sharing/ShareMarker';
+import { VisibleShareRow } from '../../components/sharing/VisibleShareRow';
+import { keepLatestSharePerUser } from '../../helpers/sharing/visibleShare';
+import { useOwnPoint } from '../../hooks/location/useOwnPoint';
+import { useListOutingsQuery } from '../../services/api/generatedApi';
+import { useAppSelector } from '../../store/hooks';
+import { selectVisibleShares } from '../../store/positions/positionSelectors';
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const outingsQuery = useListOutingsQuery();
+  const shares = keepLatestSharePerUser(useAppSelector(selectVisibleShares));
+  const tripShares = shares.filter(share => share.trip !== null);
+  // Reads the fix that the own marker shows.
+  useOwnPoint();
+
+  return (
+    <MapSheetLayout
+      focus={{ userIds: shares.map(share => share.user.id) }}
+      mapContent={
+        <>
+          <OwnPositionMarker />
+          {shares.map(share => (
+            <ShareMarker key={share.user.id} share={share} />
+          ))}
+        </>
+      }
+      topBar={
+        <SettingsButton
+          onPress={() => navigation.navigate('AccountSettings')}
+        />
+      }
+    >
+      <LocationNotices />
+      <QueryState query={outingsQuery}>
+        {outings => (
+          <OutingList
+            outings={outings}
+            onCreate={() => navigation.navigate('NewOuting')}
+            onSelect={outingId => navigation.navigate('Outing', { outingId })}
+          />
+        )}
+      </QueryState>
+      {tripShares.length > 0 && (
+        <Section title={t('sharing.sharingWithYou')}>
+          <RowCard>
+            {tripShares.map(share => (
+              <VisibleShareRow key={share.id} share={share} />
+            ))}
+          </RowCard>
+        </Section>
+      )}
+    </MapSheetLayout>
+  );
+}
