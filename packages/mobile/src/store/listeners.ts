@@ -13,6 +13,7 @@ import { startPositionListeners } from './positions/positionListeners';
 import { startPreferenceListeners } from './preferences/preferenceListeners';
 import { startQueryListeners } from './queries/queryListeners';
 import { startSessionListeners } from './session/sessionListeners';
+import { startSettingsListeners } from './settings/settingsListeners';
 import { startFixUploadListeners } from './sharing/fixUploadListeners';
 import { startShareExpiryListeners } from './sharing/shareExpiryListeners';
 import { startSharingListeners } from './sharing/sharingListeners';
@@ -30,6 +31,7 @@ const LISTENER_MODULES = [
   startPositionListeners,
   startQueryListeners,
   startSessionListeners,
+  startSettingsListeners,
   startShareExpiryListeners,
   startSharingListeners,
 ];

@@ -11,6 +11,7 @@ import { positionsReducer } from './positions/positionsSlice';
 import { preferencesReducer } from './preferences/preferencesSlice';
 import { offlineQueriesReducer } from './queries/offlineQueriesSlice';
 import { sessionReducer, signedOut } from './session/sessionSlice';
+import { settingsReducer } from './settings/settingsSlice';
 import { sharingReducer } from './sharing/sharingSlice';
 
 /** Raise it, with a `migrate` step, when a stored slice changes shape. */
@@ -54,6 +55,7 @@ export function createRootReducer(storage: KeyValueStorage) {
     positions: clearOnSignOut(positionsReducer),
     preferences: persistSlice('preferences', preferencesReducer),
     session: persistSlice('session', sessionReducer, ['profile']),
+    settings: persistSlice('settings', clearOnSignOut(settingsReducer)),
     sharing: persistSlice('sharing', clearOnSignOut(sharingReducer)),
   });
 }

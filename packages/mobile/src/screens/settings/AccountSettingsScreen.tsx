@@ -8,6 +8,7 @@ import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { Section } from '../../components/common/Section';
+import { GuidanceSettings } from '../../components/settings/GuidanceSettings';
 import { LanguagePills } from '../../components/settings/LanguagePills';
 import type { ScreenProps } from '../../navigation/routeParams';
 import { useAppDispatch } from '../../store/hooks';
@@ -24,6 +25,7 @@ export function AccountSettingsScreen({
       <Section title={t('settings.language')}>
         <LanguagePills />
       </Section>
+      <GuidanceSettings />
       <RowGroup>
         <ListRow
           icon={Users}

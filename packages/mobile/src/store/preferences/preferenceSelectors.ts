@@ -17,9 +17,14 @@ export function selectLocale({ preferences }: RootState): Locale {
   );
 }
 
-export function selectSettings(state: RootState): SettingsResponse | undefined {
-  return selectSettingsQuery(state).data;
-}
+export const selectSettings = createSelector(
+  [
+    (state: RootState) => selectSettingsQuery(state).data,
+    (state: RootState) => state.settings.pendingChanges,
+  ],
+  (settings, pendingChanges): SettingsResponse | undefined =>
+    settings && { ...settings, ...pendingChanges }
+);
 
 /** For code outside React. Components call `useTranslation`. */
 export const selectTranslator = createSelector([selectLocale], locale =>
