@@ -50,6 +50,12 @@ def test_loop_line_returns_to_its_first_stop(find_itineraries):
     assert (ride["line"], ride["stops"][-1]["name"]) == ("4", "Central Station")
 
 
+def test_point_without_nearby_path_has_no_walks(router, sample_build):
+    in_fields = PROJECTION.unproject_point(400, 2400)
+
+    assert compute_stop_walks(router, in_fields, sample_build.timetable.stops) == {}
+
+
 def test_walk_is_never_shorter_than_straight_line(router):
     on_ring_road = PROJECTION.unproject_point(0, 1650)
     lat, lng = PROJECTION.unproject_point(0, 1950)

@@ -85,10 +85,7 @@ class Router(Protocol):
     def compute_walks(
         self, origin: HasCoordinates, destinations: Sequence[HasCoordinates]
     ) -> list[Walk | None]:
-        """Return the walk to each destination, or None where no path leads to it.
-
-        Raises OutsideRegionError if any of the points fails `check_walkable`.
-        """
+        """Return the walk to each destination, or None where no path leads to it."""
 
     def check_walkable(self, points: Sequence[HasCoordinates]) -> list[bool]:
         """Return whether each point has a path for pedestrians nearby."""

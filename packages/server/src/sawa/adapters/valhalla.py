@@ -118,15 +118,17 @@ class ValhallaRouter:
     def compute_walks(
         self, origin: HasCoordinates, destinations: Sequence[HasCoordinates]
     ) -> list[Walk | None]:
-        walks = []
+        walks: list[Walk | None] = []
         for batch in batched(destinations, MAX_POINTS_PER_REQUEST):
             request = {
                 "sources": [build_location(origin)],
                 "targets": [build_location(destination) for destination in batch],
                 "costing": COSTINGS[TravelMode.WALK],
+                # The verbose format fails with error 499 for a point that has no path nearby.
+                "verbose": False,
             }
-            cells = self._post_action("sources_to_targets", request)["sources_to_targets"][0]
-            walks += [parse_walk(cell) for cell in cells]
+            matrix = self._post_action("sources_to_targets", request)["sources_to_targets"]
+            walks.extend(map(parse_walk, matrix["durations"][0], matrix["distances"][0]))
         return walks
 
     def check_walkable(self, points: Sequence[HasCoordinates]) -> list[bool]:

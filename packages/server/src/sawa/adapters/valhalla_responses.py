@@ -72,7 +72,7 @@ def parse_located_edge(result: JsonObject, heading: float | None) -> RoadEdge | 
     return None
 
 
-def parse_walk(cell: JsonObject) -> Walk | None:
-    if cell["time"] is None:
+def parse_walk(duration_seconds: float | None, distance_kilometers: float) -> Walk | None:
+    if duration_seconds is None:
         return None
-    return Walk(round(cell["time"]), round(cell["distance"] * METERS_PER_KILOMETER))
+    return Walk(round(duration_seconds), round(distance_kilometers * METERS_PER_KILOMETER))

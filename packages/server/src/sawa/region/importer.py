@@ -17,7 +17,7 @@ import shapely
 from sqlalchemy import Engine
 from sqlmodel import Session, delete, text
 
-from sawa.adapters.clock import SystemClock
+from sawa.adapters.clock import Clock, SystemClock
 from sawa.adapters.routing import Router
 from sawa.config.settings import RegionSettings
 from sawa.database.engine import open_transaction
@@ -39,6 +39,7 @@ from sawa.services.transit.timetables import replace_timetable
 from sawa.transit.timetable import Timetable
 
 VALIDATION_ROAD_COUNT = 20
+SYSTEM_CLOCK = SystemClock()
 
 type ProgressReporter = Callable[[str], None]
 
@@ -95,7 +96,11 @@ def validate_routing(router: Router, roads: Sequence[OsmFeature]) -> None:
 
 
 def build_region(
-    source: RegionSource, region_id: UUID, files: RegionFiles, report_progress: ProgressReporter
+    source: RegionSource,
+    region_id: UUID,
+    files: RegionFiles,
+    report_progress: ProgressReporter,
+    clock: Clock = SYSTEM_CLOCK,
 ) -> RegionBuild:
     """Do the slow work, outside any transaction."""
     feed, timetable = None, None
@@ -119,7 +124,7 @@ def build_region(
         if feed:
             report_progress("Computing the walks between stops")
             transfer_walks = compute_transfer_walks(router, feed)
-            timetable = build_timetable(feed, transfer_walks, SystemClock().get_time())
+            timetable = build_timetable(feed, transfer_walks, clock.get_time())
     return RegionBuild(region, place_index, timetable)
 
 
@@ -142,6 +147,7 @@ def import_region(
     settings: RegionSettings,
     source: RegionSource,
     report_progress: ProgressReporter = lambda _step: None,
+    clock: Clock = SYSTEM_CLOCK,
 ) -> RegionBuild:
     """Replace the region with `source`. On any error the previous region stays in use."""
     if source.time_zone not in available_timezones():
@@ -153,7 +159,7 @@ def import_region(
     files = get_region_files(settings, region_id)
     files.directory.mkdir(parents=True)
     try:
-        build = build_region(source, region_id, files, report_progress)
+        build = build_region(source, region_id, files, report_progress, clock)
         report_progress("Switching to the new region")
         with open_transaction(engine) as session:
             previous_region = switch_region(session, build)
