@@ -52,6 +52,7 @@ def test_result_describes_place(client, user):
         ("\u200fمحطه مركزيـــة", "Central Station"),
         ("٢٧ شارع السوق", "Covered Market"),
         ("kindergarten", "Little Stars"),
+        ("train station", "Central Station"),
     ],
 )
 def test_search_finds_place_as_people_type_it(client, user, query, expected_name):

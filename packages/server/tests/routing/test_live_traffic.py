@@ -1,13 +1,17 @@
 """How drivers' speeds and road reports change the colours, times and routes of other drivers."""
 
+from dataclasses import replace
+
 import pytest
 
 from dev.sample_town.landmarks import GRAND_AVENUE_EAST, GRAND_AVENUE_WEST
+from sawa.errors.routing import RoutingError
 from sawa.jobs.estimates import refresh_estimates
 from sawa.jobs.traffic import refresh_live_traffic
 from sawa.models.users import UserRole
 from tests.drivers import WEST, get_avenue_point, list_traffic_levels, sum_duration_seconds
 from tests.factories.points import build_point
+from tests.fake_router import FakeRouter
 
 JAM_SPEED_MPS = 2
 FREE_SPEED_MPS = 13
@@ -77,6 +81,16 @@ def test_road_clears_ten_minutes_after_jam(jam, runtime, clock, driver, clear_pl
     clock.advance_time(minutes=10)
 
     refresh_live_traffic(runtime)
+
+    assert driver.plan_route() == clear_plan
+
+
+def test_road_clears_when_job_cannot_reach_router(jam, runtime, clock, driver, clear_plan):
+    failing_router = FakeRouter()
+    failing_router.error = RoutingError("Valhalla gave no answer")
+    clock.advance_time(minutes=10)
+
+    refresh_live_traffic(replace(runtime, router=failing_router))
 
     assert driver.plan_route() == clear_plan
 

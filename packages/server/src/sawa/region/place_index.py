@@ -15,6 +15,7 @@ from sawa.helpers.geo import LatLng
 from sawa.helpers.projection import METERS_PER_LAT_DEGREE
 from sawa.helpers.search_text import normalize_search_text
 from sawa.models.places import Place, PlaceCategory, PlacePoint
+from sawa.models.users import Locale
 from sawa.region.osm_features import OsmFeature
 from sawa.region.place_categories import list_kind_words
 from sawa.region.place_labels import PlaceLabeler, PlaceLabels
@@ -23,6 +24,12 @@ from sawa.services.places import list_house_numbers
 
 SEARCHED_NAME_KEYS = ("name", "alt_name", "short_name", "official_name", "loc_name")
 SEARCHED_ADDRESS_KEYS = ("addr:city", "addr:postcode")
+# The map names a railway station after its town alone, which is not how people ask for it.
+STATION_NAME_TEMPLATES = {
+    Locale.EN: "{} station, train station, railway station",
+    Locale.FR: "gare de {}",
+    Locale.AR: "محطة قطار {}",
+}
 LINE_POINT_SPACING_DEGREES = 40 / METERS_PER_LAT_DEGREE
 AREA_POINT_SPACING_DEGREES = 100 / METERS_PER_LAT_DEGREE
 MAX_AREA_POINTS_PER_AXIS = 20
@@ -58,6 +65,8 @@ def build_search_text(phrases: Iterable[str]) -> str:
 
 def build_place_row(place_id: int, place: MergedPlace, labels: PlaceLabels) -> PlaceRow:
     names = [*labels.names.values(), *(place.tags.get(key, "") for key in SEARCHED_NAME_KEYS)]
+    if place.tags.get("railway") == "station":
+        names += [STATION_NAME_TEMPLATES[locale].format(labels.names[locale]) for locale in Locale]
     details = [
         *list_kind_words(place.tags),
         *labels.addresses.values(),

@@ -50,7 +50,9 @@ class PlaceLabeler:
                 name = get_local_name(place.tags, locale)
                 address_parts = [street_line, locality_name]
             labels.names[locale] = name
-            labels.addresses[locale] = ADDRESS_SEPARATORS[locale].join(filter(None, address_parts))
+            # A district can have the name of its main street.
+            distinct_parts = dict.fromkeys(filter(None, address_parts))
+            labels.addresses[locale] = ADDRESS_SEPARATORS[locale].join(distinct_parts)
         return labels
 
     def _project_place(self, place: MergedPlace) -> shapely.Point:

@@ -14,6 +14,7 @@ type ValhallaConfig = dict[str, Any]
 SERVICE_ACTIONS = ["locate", "route", "sources_to_targets", "status", "trace_attributes"]
 SERVICE_STAGES = ("loki", "thor", "odin", "meili")
 LOOPBACK_HOST = "127.0.0.1"
+MAX_ROUTE_POINT_COUNT = 40_000
 
 
 def get_executable_path(name: str) -> Path:
@@ -45,4 +46,10 @@ def build_service_config(files: RegionFiles, port: int, socket_directory: Path) 
         config[stage]["service"]["proxy"] = f"ipc://{socket_directory}/{stage}"
     # With the connectivity check, one disconnected destination fails a whole matrix.
     config["loki"] |= {"actions": SERVICE_ACTIONS, "use_connectivity": False}
+    # Every drive is traced for its edges, and by default a trace is limited to 200 km.
+    limits = config["service_limits"]
+    limits["trace"] |= {
+        "max_distance": limits["auto"]["max_distance"],
+        "max_shape": MAX_ROUTE_POINT_COUNT,
+    }
     return config

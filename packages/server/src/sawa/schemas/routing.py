@@ -10,7 +10,7 @@ from sawa.models.outings import TravelMode
 from sawa.schemas.base import ApiModel, GeoPoint, Heading
 from sawa.schemas.road_reports import RouteReport
 
-MAX_POLYLINE_LENGTH = 60_000
+MAX_POLYLINE_LENGTH = 250_000
 
 
 class ManoeuvreType(StrEnum):
