@@ -3,12 +3,11 @@
 import sys
 import time
 from contextlib import ExitStack, suppress
-from pathlib import Path
 
 from dev.clock import AdjustableClock
 from dev.prerequisites import find_npm, require_database, require_free_ports
 from dev.processes import (
-    build_api_command,
+    build_sawa_command,
     build_worker_command,
     require_running,
     run_process,
@@ -43,10 +42,11 @@ def prepare_database(settings: DevelopmentSettings) -> None:
 
 
 def build_commands(npm_path: str) -> dict[str, list[str]]:
+    api_options = [f"--port={API_PORT}", "--log-level=warning"]
     reload_options = ["--reload", "--reload-dir=src", "--reload-dir=dev"]
     return {
-        "Valhalla": [str(Path(sys.executable).with_name("sawa")), "serve-routing"],
-        "The API": [*build_api_command("dev.api:app", API_PORT), *reload_options],
+        "Valhalla": build_sawa_command("serve-routing"),
+        "The API": [sys.executable, "-m", "uvicorn", "dev.api:app", *api_options, *reload_options],
         "Celery": build_worker_command("dev.worker", STATE_DIRECTORY),
         "Metro": [npm_path, f"--prefix={PROJECT_DIRECTORY}", "run", "dev", "-w", "packages/mobile"],
     }

@@ -13,7 +13,6 @@ import psutil
 
 from dev.settings import SERVER_DIRECTORY
 from sawa.jobs.schedule import JOBS
-from sawa.region.valhalla_config import LOOPBACK_HOST
 from sawa.region.valhalla_process import check_port
 
 STARTUP_TIMEOUT_SECONDS = 120
@@ -31,9 +30,8 @@ def find_free_port() -> int:
     return check_port(0)
 
 
-def build_api_command(app_path: str, port: int) -> list[str]:
-    options = [f"--host={LOOPBACK_HOST}", f"--port={port}", "--log-level=warning"]
-    return [sys.executable, "-m", "uvicorn", app_path, *options]
+def build_sawa_command(*arguments: str) -> list[str]:
+    return [str(Path(sys.executable).with_name("sawa")), *arguments]
 
 
 def build_worker_command(app_path: str, state_directory: Path) -> list[str]:

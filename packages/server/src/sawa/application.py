@@ -10,6 +10,7 @@ from starlette.types import Lifespan
 
 from sawa.realtime.gateway import Gateway
 from sawa.routes.error_handlers import register_error_handlers
+from sawa.routes.request_log import RequestLogMiddleware
 from sawa.routes.routers import ROUTERS
 from sawa.runtime import Runtime
 from sawa.schemas.errors import ErrorBody
@@ -28,6 +29,7 @@ def build_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         responses={"4XX": {"model": ErrorBody}, 503: {"model": ErrorBody}},
     )
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_SIZE_BYTES)
+    app.add_middleware(RequestLogMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

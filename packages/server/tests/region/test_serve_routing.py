@@ -38,7 +38,7 @@ def supervisor(engine, settings, sample_source, valhalla_url):
 
 
 def read_serving_line(supervisor):
-    return next(line for line in supervisor.stderr if line.startswith("Serving region"))
+    return next(line for line in supervisor.stderr if "Serving region" in line)
 
 
 def get_valhalla_process(supervisor):

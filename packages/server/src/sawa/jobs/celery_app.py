@@ -1,5 +1,6 @@
 """Registers the jobs as Celery tasks and builds the beat schedule."""
 
+import logging
 from uuid import UUID
 
 from celery import Celery
@@ -12,11 +13,17 @@ from sawa.runtime import Runtime
 # Periodic runs that waited this many intervals are dropped: a newer one is already queued.
 EXPIRY_INTERVAL_COUNT = 3
 
+logger = logging.getLogger(__name__)
+
 
 def register_job(celery: Celery, runtime: Runtime, job: Job) -> None:
     @celery.task(name=job.function.__name__, shared=False)
     def run_job(*ids: UUID) -> None:
-        job.function(runtime, *ids)
+        try:
+            job.function(runtime, *ids)
+        except Exception:
+            # Celery's own record would quote the error's message.
+            logger.exception("Job failed", extra={"job": job.function.__name__})
 
     if job.interval is not None:
         interval_seconds = job.interval.total_seconds()

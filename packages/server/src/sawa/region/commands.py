@@ -1,6 +1,5 @@
 """The region commands of the `sawa` command line."""
 
-import logging
 import signal
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
@@ -12,6 +11,7 @@ from pydantic import ValidationError
 from rich.progress import Progress, SpinnerColumn, TextColumn, TimeElapsedColumn
 from sqlalchemy.exc import DBAPIError
 
+from sawa.config.logs import configure_logging
 from sawa.config.settings import RegionSettings
 from sawa.database.engine import create_database_engine
 from sawa.errors.routing import RegionError
@@ -102,7 +102,6 @@ def import_region(
 def serve_routing() -> None:
     """Run Valhalla on the current region, on the loopback port of VALHALLA_URL."""
     interrupt_on_signals()
-    logging.basicConfig(format="%(message)s")
-    logging.getLogger("sawa").setLevel(logging.INFO)
+    configure_logging()
     with exit_on_error(), suppress(KeyboardInterrupt):
         supervise_routing(RegionSettings())
