@@ -4,6 +4,7 @@ from datetime import datetime, timedelta
 
 from sqlmodel import Session
 
+from dev.seed.errands import seed_errands
 from dev.seed.outings import seed_outing
 from dev.seed.people import MOTHER, seed_people
 from sawa.models.users import User
@@ -16,3 +17,4 @@ def seed_database(session: Session, now: datetime) -> None:
         return
     seed_people(session, now - ACCOUNT_AGE)
     seed_outing(session, now)
+    seed_errands(session, now)

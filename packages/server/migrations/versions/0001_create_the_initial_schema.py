@@ -470,6 +470,38 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_circle_members_user_id"), "circle_members", ["user_id"], unique=False)
     op.create_table(
+        "errands",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("circle_id", sa.Uuid(), nullable=False),
+        sa.Column("requester_id", sa.Uuid(), nullable=False),
+        sa.Column("taker_id", sa.Uuid(), nullable=True),
+        sa.Column("text", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("items", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("due_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum("OPEN", "TAKEN", "DONE", "CANCELLED", name="errandstate"),
+            nullable=False,
+        ),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("taken_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("closed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(["circle_id"], ["circles.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(
+            ["requester_id"],
+            ["users.id"],
+        ),
+        sa.ForeignKeyConstraint(
+            ["taker_id"],
+            ["users.id"],
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(op.f("ix_errands_circle_id"), "errands", ["circle_id"], unique=False)
+    op.create_index(op.f("ix_errands_closed_at"), "errands", ["closed_at"], unique=False)
+    op.create_index(op.f("ix_errands_requester_id"), "errands", ["requester_id"], unique=False)
+    op.create_index(op.f("ix_errands_taker_id"), "errands", ["taker_id"], unique=False)
+    op.create_table(
         "invite_codes",
         sa.Column("code_digest", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),

@@ -38,7 +38,7 @@ export function describeNotification(
       return {
         title: content.circleName,
         body: t('notifications.circle_joined'),
-        url: buildLink('family'),
+        url: buildLink('family', content.circleId),
       };
     case 'contact_accepted':
     case 'contact_requested':
@@ -46,6 +46,20 @@ export function describeNotification(
         title: content.name,
         body: t(`notifications.${content.type}`),
         url: buildLink('contacts'),
+      };
+    case 'errand_cancelled':
+    case 'errand_done':
+    case 'errand_released':
+    case 'errand_requested':
+    case 'errand_taken':
+      return {
+        title: t(`notifications.${content.type}`, { name: content.name }),
+        body: content.text,
+        url: buildLink('errands'),
+        action:
+          content.type === 'errand_requested'
+            ? { name: 'takeErrand', resourceId: content.errandId }
+            : undefined,
       };
     case 'outing_changed':
     case 'outing_ended':

@@ -1,6 +1,7 @@
 // What each button of a notification does.
 import { generatedApi } from '../../services/api/generatedApi';
 import type { NotificationAction } from '../../services/device/notificationTypes';
+import { takeErrandFromNotification } from '../errands/errandThunks';
 import { extendShare } from '../sharing/sharingThunks';
 import { shareStopped } from '../sharing/sharingSlice';
 import type { AppThunk } from '../types';
@@ -18,4 +19,5 @@ export const NOTIFICATION_ACTIONS: Partial<
     ).unwrap(),
   extendShare,
   stopSharing: shareId => dispatch => dispatch(shareStopped(shareId)),
+  takeErrand: takeErrandFromNotification,
 };

@@ -8,6 +8,7 @@ from sawa.jobs.estimates import refresh_estimates
 from sawa.jobs.sign_in_codes import retry_unsent_sign_in_codes, send_sign_in_code
 from sawa.jobs.traffic import REGION_QUEUE, refresh_live_traffic
 from sawa.services.device_sessions import delete_idle_sessions
+from sawa.services.errands.cleanup import delete_old_errands
 from sawa.services.invite_codes import delete_expired_join_codes
 from sawa.services.notifications import delete_finished_notifications
 from sawa.services.outings.state import close_expired_outings
@@ -37,6 +38,7 @@ JOBS = [
     Job(wrap_in_transaction(delete_expired_reports), PURGE_INTERVAL),
     Job(wrap_in_transaction(delete_expired_report_subscriptions), PURGE_INTERVAL),
     Job(wrap_in_transaction(delete_idle_sessions), PURGE_INTERVAL),
+    Job(wrap_in_transaction(delete_old_errands), PURGE_INTERVAL),
     Job(wrap_in_transaction(delete_stopped_shares), PURGE_INTERVAL),
     Job(wrap_in_transaction(delete_finished_transit_trips), PURGE_INTERVAL),
     Job(delete_consumed_broker_messages, PURGE_INTERVAL),

@@ -3,6 +3,7 @@
 from sawa.models import approvals as approvals
 from sawa.models import circles as circles
 from sawa.models import contacts as contacts
+from sawa.models import errands as errands
 from sawa.models import join_codes as join_codes
 from sawa.models import notifications as notifications
 from sawa.models import outings as outings

@@ -80,4 +80,5 @@ class ApprovalRequestedNotification(ApiModel):
 
 class CircleJoinedNotification(ApiModel):
     type: Literal["circle_joined"] = "circle_joined"
+    circle_id: UUID
     circle_name: str

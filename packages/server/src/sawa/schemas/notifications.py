@@ -9,6 +9,7 @@ from pydantic import Field
 from sawa.schemas.base import ApiModel
 from sawa.schemas.circles import ApprovalRequestedNotification, CircleJoinedNotification
 from sawa.schemas.contacts import ContactAcceptedNotification, ContactRequestedNotification
+from sawa.schemas.errands import ErrandNotification
 from sawa.schemas.outings import OutingNotification
 from sawa.schemas.shares import ArrivalNotification, TripStartedNotification
 
@@ -20,6 +21,7 @@ type NotificationContent = Annotated[
     | CircleJoinedNotification
     | ContactAcceptedNotification
     | ContactRequestedNotification
+    | ErrandNotification
     | OutingNotification
     | TripStartedNotification,
     Field(discriminator="type"),

@@ -15,6 +15,7 @@ from sawa.services.authentication import Caller
 from sawa.services.circles.access import find_circle_ids, require_adult
 from sawa.services.circles.removal import end_membership
 from sawa.services.device_sessions import revoke_session, revoke_sessions
+from sawa.services.errands.cleanup import detach_former_member
 from sawa.services.outings.participation import remove_participant
 from sawa.services.profiles import publish_profile_change
 from sawa.services.shares.lock import acquire_sharing_lock
@@ -46,6 +47,7 @@ def erase_account(session: Session, user: User, now: datetime) -> None:
     )
     session.exec(delete(SignInChallenge).filter_by(email=user.email))
     delete_owned_rows(session, user.id)
+    detach_former_member(session, user.id)
     user.sqlmodel_update(User(id=user.id, status=UserStatus.DELETED, created_at=now))
 
 

@@ -122,7 +122,8 @@ def admit_adult(
         # A block is silent, so the error does not give it as the reason.
         raise CircleJoinRefusedError(f"User {user_id} cannot join circle {circle_id}")
     add_member(session, circle_id, user_id, CircleRole.ADULT, now)
-    content = CircleJoinedNotification(circle_name=session.get_one(Circle, circle_id).name)
+    circle_name = session.get_one(Circle, circle_id).name
+    content = CircleJoinedNotification(circle_id=circle_id, circle_name=circle_name)
     notify_users(session, [user_id], content, actor_id=approver_id, subject_id=circle_id, now=now)
 
 

@@ -14,6 +14,7 @@ from sawa.models.shares import LocationShare
 from sawa.models.users import User, UserRole
 from sawa.services.circles.access import find_member_ids, require_parent
 from sawa.services.circles.membership import publish_circle_change
+from sawa.services.errands.cleanup import detach_former_member
 from sawa.services.notifications import withdraw_notifications_between
 from sawa.services.outings.child_consent import find_missing_consents
 from sawa.services.outings.participation import leave_outing
@@ -97,6 +98,7 @@ def end_membership(session: Session, circle_id: UUID, user_id: UUID, now: dateti
     separate_audiences(session, user_id, former_peer_ids, now)
     separate_from_children(session, user_id, former_peer_ids, now)
     withdraw_notifications_between(session, user_id, former_peer_ids)
+    detach_former_member(session, user_id)
     circle = session.get_one(Circle, circle_id)
     if circle.owner_id == user_id:
         transfer_or_delete_circle(session, circle)

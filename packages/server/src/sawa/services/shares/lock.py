@@ -23,5 +23,5 @@ def acquire_sharing_lock(session: Session) -> None:
 
 
 def acquire_shared_sharing_lock(session: Session) -> None:
-    """Lock before storing or broadcasting a position or an estimate."""
+    """Lock before storing or broadcasting what depends on who sees what, such as a position."""
     session.connection().execute(SHARED_LOCK_STATEMENT)

@@ -1,0 +1,1 @@
+"""Errands: a member asks a circle once, and one member takes each."""
