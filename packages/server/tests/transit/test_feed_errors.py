@@ -109,3 +109,11 @@ def test_file_that_is_not_a_zip_archive_is_refused(tmp_path):
 
     with expect_error("download.zip: cannot be opened as a zip archive"):
         read_feed(feed_path)
+
+
+def test_cancellation_with_mistyped_service_id_is_refused(tmp_path):
+    files = build_feed_files()
+    files["calendar_dates.txt"] = "service_id,date,exception_type\nDaily,20270501,2\n"
+
+    with pytest.raises(GtfsError, match="row 2: service_id 'Daily' is not defined"):
+        read_timetable(tmp_path, files)

@@ -207,6 +207,29 @@ def test_finishing_clears_line_and_estimate(rider, viewer, user, outing_id, trip
     assert viewer.get_participant(outing_id, user)["etaSeconds"] is None
 
 
+def test_estimate_is_routed_after_switch_to_walking(
+    runtime, rider, viewer, user, outing_id, share_id, trip_id
+):
+    rider.send_fix().raise_for_status()
+
+    rider.post(f"/shares/{share_id}/walk")
+
+    refresh_estimates(runtime)
+    participant = viewer.get_participant(outing_id, user)
+    assert participant["travelMode"] == "walk"
+    assert participant["etaSeconds"] > 0
+
+
+def test_repeated_switch_to_walking_succeeds(rider, share_id):
+    rider.post(f"/shares/{share_id}/walk")
+
+    assert rider.post(f"/shares/{share_id}/walk").status_code == 204
+
+
+def test_other_user_cannot_switch_rider_to_walking(viewer, share_id):
+    assert get_refusal(viewer.post(f"/shares/{share_id}/walk")) == (404, "not_found")
+
+
 def test_purge_keeps_active_trip(runtime, session, trip_id):
     run_periodic_service(runtime, delete_finished_transit_trips)
 

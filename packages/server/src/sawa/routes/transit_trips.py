@@ -10,17 +10,17 @@ from sawa.schemas.resources import ResourceName
 from sawa.schemas.transit import TransitProgressReport, TransitTripRequest
 from sawa.services.transit import trips
 
-router = APIRouter(prefix="/transit-trips", tags=[ResourceName.TRANSIT])
+router = APIRouter(tags=[ResourceName.TRANSIT])
 
 
-@router.put("", status_code=HTTPStatus.NO_CONTENT)
+@router.put("/transit-trips", status_code=HTTPStatus.NO_CONTENT)
 def start_transit_trip(
     request: TransitTripRequest, session: SessionDep, caller: CallerDep, now: NowDep
 ) -> None:
     trips.start_transit_trip(session, caller, request, now)
 
 
-@router.put("/{trip_id}/progress", status_code=HTTPStatus.NO_CONTENT)
+@router.put("/transit-trips/{trip_id}/progress", status_code=HTTPStatus.NO_CONTENT)
 def report_transit_progress(
     trip_id: UUID,
     report: TransitProgressReport,
@@ -31,6 +31,12 @@ def report_transit_progress(
     trips.record_progress(session, caller, trip_id, report, now)
 
 
-@router.delete("/{trip_id}", status_code=HTTPStatus.NO_CONTENT)
+@router.delete("/transit-trips/{trip_id}", status_code=HTTPStatus.NO_CONTENT)
 def finish_transit_trip(trip_id: UUID, session: SessionDep, user: UserDep, now: NowDep) -> None:
     trips.finish_transit_trip(session, user.id, trip_id, now)
+
+
+@router.post("/shares/{share_id}/walk", status_code=HTTPStatus.NO_CONTENT)
+def switch_to_walking(share_id: UUID, session: SessionDep, caller: CallerDep, now: NowDep) -> None:
+    """Change the travel mode when no itinerary is left. The share is otherwise unchanged."""
+    trips.switch_to_walking(session, caller, share_id, now)

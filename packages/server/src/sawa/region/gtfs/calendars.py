@@ -1,7 +1,10 @@
 """agency.txt, calendar.txt and calendar_dates.txt: when the services run."""
 
+import unicodedata
+from collections.abc import Iterable
+
 from sawa.models.timetables import ServiceCalendar
-from sawa.region.gtfs.archive import FeedArchive, GtfsError
+from sawa.region.gtfs.archive import FeedArchive, GtfsError, Row
 from sawa.region.gtfs.fields import (
     parse_date,
     parse_flag,
@@ -33,6 +36,8 @@ def read_calendars(archive: FeedArchive) -> dict[str, ServiceCalendar]:
         service_id = row.parse_required("service_id", parse_id)
         exception_date = row.parse_required("date", parse_date)
         if service_id not in calendars:
+            if row.get_text("exception_type") == "2":
+                refuse_mistyped_service_id(row, service_id, calendars)
             calendars[service_id] = ServiceCalendar(
                 id=service_id, weekdays=[], start_date=exception_date, end_date=exception_date
             )
@@ -46,6 +51,19 @@ def read_calendars(archive: FeedArchive) -> dict[str, ServiceCalendar]:
     if not calendars:
         raise GtfsError("calendar.txt", "neither it nor calendar_dates.txt defines a service")
     return calendars
+
+
+def normalise_id(text: str) -> str:
+    return unicodedata.normalize("NFKC", text).casefold().rstrip(".")
+
+
+def refuse_mistyped_service_id(row: Row, service_id: str, known_ids: Iterable[str]) -> None:
+    """Ids match exactly, so a mistyped cancellation would leave the real service running."""
+    for known_id in known_ids:
+        if normalise_id(known_id) == normalise_id(service_id):
+            raise row.build_error(
+                f"service_id {service_id!r} is not defined; expected {known_id!r}"
+            )
 
 
 def read_weekly_calendars(archive: FeedArchive) -> dict[str, ServiceCalendar]:

@@ -16,6 +16,7 @@ from sawa.services.authentication import Caller
 from sawa.services.estimates import Estimate, record_estimates
 from sawa.services.events import publish_change
 from sawa.services.rate_limits import RateLimit, enforce_rate_limit
+from sawa.services.shares.lifecycle import publish_share_change
 from sawa.services.shares.lock import acquire_shared_sharing_lock, acquire_sharing_lock
 from sawa.services.shares.responses import IS_PARTICIPANT_OF_SHARE
 from sawa.services.shares.visibility import POSITION_VIEWER_IDS, is_share_open
@@ -24,8 +25,8 @@ START_RATE_LIMIT = RateLimit("transit_trips", 60, timedelta(hours=1))
 PROGRESS_RATE_LIMIT = RateLimit("transit_progress", 60, timedelta(minutes=1))
 
 
-def get_transit_share(
-    session: Session, caller: Caller, share_id: UUID, now: datetime
+def get_trip_share(
+    session: Session, caller: Caller, share_id: UUID, travel_modes: list[TravelMode], now: datetime
 ) -> LocationShare:
     row = session.exec(
         select(LocationShare, is_share_open(now))
@@ -33,7 +34,7 @@ def get_transit_share(
         .where(
             LocationShare.id == share_id,
             LocationShare.session_id == caller.session_id,
-            Participant.travel_mode == TravelMode.TRANSIT,
+            col(Participant.travel_mode).in_(travel_modes),
         )
     ).first()
     if row is None:
@@ -65,24 +66,28 @@ def publish_ride(
     publish_change(session, viewer_ids, ResourceName.POSITIONS)
 
 
+def finish_share_trips(session: Session, share: LocationShare) -> None:
+    session.exec(
+        update(TransitTrip).filter_by(share_id=share.id).values(state=TransitTripState.DONE)
+    )
+    publish_ride(session, share, line=None, stops_remaining=None)
+
+
 def start_transit_trip(
     session: Session, caller: Caller, request: TransitTripRequest, now: datetime
 ) -> None:
     """Make the trip the share's only active one. A known trip moves to `request.share_id`."""
     enforce_rate_limit(session, START_RATE_LIMIT, caller.user.id, now)
     acquire_sharing_lock(session)
-    share = get_transit_share(session, caller, request.share_id, now)
+    share = get_trip_share(session, caller, request.share_id, [TravelMode.TRANSIT], now)
     if known_trip := session.get(TransitTrip, request.id):
         if known_trip.user_id != caller.user.id:
             raise ConflictError(f"id {request.id} is in use")
         if known_trip.share_id == share.id:
             return
-    session.exec(
-        update(TransitTrip).filter_by(share_id=share.id).values(state=TransitTripState.DONE)
-    )
+    finish_share_trips(session, share)
     legs = [leg.model_dump(mode="json") for leg in request.legs]
     session.merge(TransitTrip(id=request.id, user_id=caller.user.id, share_id=share.id, legs=legs))
-    publish_ride(session, share, line=None, stops_remaining=None)
 
 
 def get_ride(trip: TransitTrip, leg_index: int, stop_index: int) -> RideLeg:
@@ -105,7 +110,7 @@ def record_progress(
     trip = find_active_trip(session, caller.user.id, trip_id)
     if trip is None:
         raise NotFoundError(f"The caller has no active transit trip {trip_id}")
-    share = get_transit_share(session, caller, trip.share_id, now)
+    share = get_trip_share(session, caller, trip.share_id, [TravelMode.TRANSIT], now)
     progress_at = min(report.at, now)
     if trip.progress_at is not None and progress_at < trip.progress_at:
         return
@@ -127,10 +132,23 @@ def finish_transit_trip(session: Session, user_id: UUID, trip_id: UUID, now: dat
     trip = find_active_trip(session, user_id, trip_id)
     if trip is None:
         return
-    trip.state = TransitTripState.DONE
     share = session.get_one(LocationShare, trip.share_id)
-    publish_ride(session, share, line=None, stops_remaining=None)
+    finish_share_trips(session, share)
     record_estimates(session, [Estimate(share.id, eta_seconds=None, updated_at=now)], now)
+
+
+def switch_to_walking(session: Session, caller: Caller, share_id: UUID, now: datetime) -> None:
+    enforce_rate_limit(session, START_RATE_LIMIT, caller.user.id, now)
+    acquire_sharing_lock(session)
+    # WALK is accepted so that a retry succeeds.
+    share = get_trip_share(session, caller, share_id, [TravelMode.TRANSIT, TravelMode.WALK], now)
+    session.exec(
+        update(Participant)
+        .filter_by(outing_id=share.outing_id, user_id=share.user_id)
+        .values(travel_mode=TravelMode.WALK, eta_seconds=None, eta_updated_at=None)
+    )
+    finish_share_trips(session, share)
+    publish_share_change(session, [share])
 
 
 def delete_finished_transit_trips(session: Session, now: datetime) -> None:
