@@ -47,7 +47,7 @@ def upgrade() -> None:
         sa.Column("lng", sa.Float(), nullable=False),
         sa.Column("names", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("addresses", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column("search_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("search_names", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("search_text", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("house_number", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.PrimaryKeyConstraint("id"),

@@ -2,8 +2,8 @@
 
 from enum import StrEnum, auto
 
-from sqlalchemy.dialects.postgresql import JSONB
-from sqlmodel import Field, Index, SQLModel, text
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlmodel import Column, Field, Index, SQLModel, Text, text
 
 
 class PlaceCategory(StrEnum):
@@ -44,8 +44,8 @@ class Place(SQLModel, table=True):
     # Both are keyed by locale.
     names: dict[str, str] = Field(sa_type=JSONB)
     addresses: dict[str, str] = Field(sa_type=JSONB)
-    # Normalised: every name; then every name with the address and the kind of place.
-    search_name: str
+    # Normalised: each name; then every name with the address and the kind of place.
+    search_names: list[str] = Field(sa_column=Column(ARRAY(Text), nullable=False))
     search_text: str
     # Set for the ADDRESS category only.
     house_number: str | None = Field(index=True)

@@ -54,7 +54,7 @@ def categorize_feature(feature: OsmFeature) -> PlaceCategory | None:
     """Return None for a feature that nobody travels to, such as a boundary or a power line."""
     tags = feature.tags
     if "name" not in tags:
-        has_address = "addr:housenumber" in tags and "addr:street" in tags
+        has_address = tags.get("addr:housenumber", "").strip() and "addr:street" in tags
         return PlaceCategory.ADDRESS if has_address else None
     if feature.is_road or tags.get("highway") == "pedestrian":
         return PlaceCategory.STREET

@@ -42,7 +42,7 @@ class PlaceRow(NamedTuple):
     lng: float
     names: Jsonb
     addresses: Jsonb
-    search_name: str
+    search_names: list[str]
     search_text: str
     house_number: str | None
 
@@ -59,8 +59,8 @@ class PlaceIndex:
     points: list[PlacePointRow]
 
 
-def build_search_text(phrases: Iterable[str]) -> str:
-    return normalize_search_text(" ".join(dict.fromkeys(phrases)))
+def normalize_distinct_phrases(phrases: Iterable[str]) -> list[str]:
+    return [normalize_search_text(phrase) for phrase in dict.fromkeys(phrases) if phrase]
 
 
 def build_place_row(place_id: int, place: MergedPlace, labels: PlaceLabels) -> PlaceRow:
@@ -72,7 +72,7 @@ def build_place_row(place_id: int, place: MergedPlace, labels: PlaceLabels) -> P
         *labels.addresses.values(),
         *(place.tags.get(key, "") for key in SEARCHED_ADDRESS_KEYS),
     ]
-    search_name = build_search_text(names)
+    search_names = normalize_distinct_phrases(names)
     is_address = place.category == PlaceCategory.ADDRESS
     return PlaceRow(
         id=place_id,
@@ -81,9 +81,9 @@ def build_place_row(place_id: int, place: MergedPlace, labels: PlaceLabels) -> P
         lng=place.point.lng,
         names=Jsonb(labels.names),
         addresses=Jsonb(labels.addresses),
-        search_name=search_name,
-        search_text=f"{search_name} {build_search_text(details)}",
-        house_number=next(iter(list_house_numbers(search_name)), None) if is_address else None,
+        search_names=search_names,
+        search_text=" ".join(search_names + normalize_distinct_phrases(details)),
+        house_number=next(iter(list_house_numbers(search_names[0])), None) if is_address else None,
     )
 
 

@@ -51,12 +51,21 @@ def build_match_condition(query: str) -> ColumnElement[bool]:
     return is_named_match | is_address_match
 
 
+def build_name_score_expression(query: str) -> ColumnElement[float]:
+    """Score the closest name alone, so that a place with many names is not penalised."""
+    name = func.unnest(Place.search_names).column_valued()
+    score = (
+        func.word_similarity(query, name) * NAME_WORD_SIMILARITY_WEIGHT
+        + func.similarity(query, name) * NAME_SIMILARITY_WEIGHT
+    )
+    return select(func.max(score)).scalar_subquery()
+
+
 def build_score_expression(query: str, origin: HasCoordinates) -> ColumnElement[float]:
     distance = build_distance_expression(Place, origin)
     return (
         func.word_similarity(query, Place.search_text)
-        + func.word_similarity(query, Place.search_name) * NAME_WORD_SIMILARITY_WEIGHT
-        + func.similarity(query, Place.search_name) * NAME_SIMILARITY_WEIGHT
+        + build_name_score_expression(query)
         - func.ln(1 + distance / DISTANCE_SCALE_METERS) * LOG_DISTANCE_WEIGHT
     )
 

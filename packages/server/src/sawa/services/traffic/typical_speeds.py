@@ -17,7 +17,7 @@ MIN_SAMPLE_COUNT = 30
 # A few drivers in one jam would otherwise set the speed of every road of their class.
 MIN_DRIVE_COUNT = 5
 DRIVE_COUNT_LIMIT = RateLimit("drives", max_count=1, window=timedelta(hours=1))
-# Stopped traffic moves eventually: a lower speed would give absurd travel times.
+# Bounds an edge's travel time, which a mean speed of 0 would make infinite.
 MIN_SPEED_MPS = 1.5
 # Speeds learned by day say nothing about the night, nor the reverse.
 DAYTIME_HOURS = range(7, 21)
