@@ -105,6 +105,13 @@ module.exports = defineConfig(
     ignores: ['**/*.test.*'],
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
   },
+  {
+    // Playwright reads a fixture's dependencies from its object pattern, even an empty one.
+    files: ['packages/mobile/e2e/**'],
+    rules: {
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+    },
+  },
   restrictImports('*', [NATIVE_DEVICE_LIBRARIES]),
   LAYERS.slice(1).map(layer =>
     restrictImports(layer, [NATIVE_DEVICE_LIBRARIES, buildLayerPattern(layer)])

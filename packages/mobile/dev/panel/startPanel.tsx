@@ -1,0 +1,8 @@
+// Renders the dev panel's page.
+
+import { createRoot } from 'react-dom/client';
+import { PreviewPage } from './PreviewPage';
+
+export function startPanel(rootElement: HTMLElement): void {
+  createRoot(rootElement).render(<PreviewPage />);
+}

@@ -1,0 +1,23 @@
+// Adds a line to the enclosing map's style while it is mounted.
+
+import { useEffect } from 'react';
+
+import type { MapPolylineProps } from '../../../src/services/device/mapTypes';
+import { useMapContext } from './MapContext';
+
+export function BrowserMapPolyline({
+  points,
+  color,
+  width,
+  isDashed,
+  zIndex,
+}: MapPolylineProps): null {
+  const { addPolyline } = useMapContext();
+
+  useEffect(
+    () => addPolyline({ points, color, width, isDashed, zIndex }),
+    [addPolyline, points, color, width, isDashed, zIndex]
+  );
+
+  return null;
+}
