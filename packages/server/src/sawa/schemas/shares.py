@@ -8,7 +8,7 @@ from uuid import UUID
 from pydantic import Field, model_validator
 
 from sawa.models.outings import ShareMode, TravelMode
-from sawa.schemas.base import ApiModel, GeoPoint, Timestamp
+from sawa.schemas.base import ApiModel, GeoPoint, Heading, Timestamp
 from sawa.schemas.users import UserSummary
 
 MIN_SHARE_MINUTES = 5
@@ -80,7 +80,7 @@ class OwnShareResponse(ShareSettings):
 class LocationFix(GeoPoint):
     accuracy_m: float = Field(ge=0)
     speed_mps: float | None = Field(default=None, ge=0)
-    heading: float | None = Field(default=None, ge=0, le=360)
+    heading: Heading | None = None
     # By the server's clock: the phone corrects its own by the offset that the socket reports.
     at: Timestamp
 
