@@ -47,3 +47,12 @@ def drain_notifications(client, session, user, device_name=DEFAULT_DEVICE_NAME):
     with open_socket(client, user, device_name) as socket:
         events = drain_events(session, socket, user, "notification")
     return [event["notification"]["content"] for event in events]
+
+
+def confirm_all_notifications(client, session, user):
+    """Connect as `user` and confirm each notification, as the app does once it shows one."""
+    with open_socket(client, user) as socket:
+        events = drain_events(session, socket, user, "notification")
+    body = {"notificationIds": [event["notification"]["id"] for event in events]}
+    response = client.post("/notifications/confirm", json=body, headers=build_auth_headers(user))
+    response.raise_for_status()

@@ -273,11 +273,15 @@ def upgrade() -> None:
         sa.Column("content", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("email_due_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.ForeignKeyConstraint(["actor_id"], ["users.id"], ondelete="CASCADE"),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_index(op.f("ix_notifications_actor_id"), "notifications", ["actor_id"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_email_due_at"), "notifications", ["email_due_at"], unique=False
+    )
     op.create_index(
         op.f("ix_notifications_expires_at"), "notifications", ["expires_at"], unique=False
     )
@@ -385,6 +389,17 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_road_reports_reporter_id"), "road_reports", ["reporter_id"], unique=False
+    )
+    op.create_table(
+        "sos_delivery_checks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_sos_delivery_checks_user_id"), "sos_delivery_checks", ["user_id"], unique=False
     )
     op.create_table(
         "user_settings",
@@ -527,6 +542,7 @@ def upgrade() -> None:
         sa.Column("ends_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.Column("stopped_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.Column("paused_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("signal_lost_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.Column("is_interrupted", sa.Boolean(), nullable=False),
         sa.Column("transit_line", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.Column("transit_stops_remaining", sa.Integer(), nullable=True),
@@ -627,6 +643,51 @@ def upgrade() -> None:
         op.f("ix_road_report_votes_user_id"), "road_report_votes", ["user_id"], unique=False
     )
     op.create_table(
+        "sos_delivery_check_results",
+        sa.Column("check_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("delivered_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column(
+            "readiness",
+            sa.Enum("NOTIFICATIONS_DENIED", "MUTED_IN_QUIET_MODE", "READY", name="sosreadiness"),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(["check_id"], ["sos_delivery_checks.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("check_id", "user_id"),
+    )
+    op.create_index(
+        op.f("ix_sos_delivery_check_results_user_id"),
+        "sos_delivery_check_results",
+        ["user_id"],
+        unique=False,
+    )
+    op.create_table(
+        "sos_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("share_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "state", sa.Enum("ACTIVE", "RESOLVED", "CANCELLED", name="sosstate"), nullable=False
+        ),
+        sa.Column("lat", sa.Float(), nullable=True),
+        sa.Column("lng", sa.Float(), nullable=True),
+        sa.Column("accuracy_m", sa.Float(), nullable=True),
+        sa.Column("located_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("next_reminder_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("ended_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("is_ended_by_parent", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["share_id"], ["location_shares.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("share_id"),
+    )
+    op.create_index(
+        op.f("ix_sos_events_next_reminder_at"), "sos_events", ["next_reminder_at"], unique=False
+    )
+    op.create_index(op.f("ix_sos_events_user_id"), "sos_events", ["user_id"], unique=False)
+    op.create_table(
         "transit_trips",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -642,3 +703,14 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_transit_trips_share_id"), "transit_trips", ["share_id"], unique=False)
     op.create_index(op.f("ix_transit_trips_user_id"), "transit_trips", ["user_id"], unique=False)
+    op.create_table(
+        "sos_recipients",
+        sa.Column("sos_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("delivered_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("acknowledged_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(["sos_id"], ["sos_events.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("sos_id", "user_id"),
+    )
+    op.create_index(op.f("ix_sos_recipients_user_id"), "sos_recipients", ["user_id"], unique=False)

@@ -3,6 +3,7 @@ import { buildLink } from '../../config/links';
 import type { NotificationContent } from '../../services/api/generatedApi';
 import type { LocalNotification } from '../../services/device/notificationTypes';
 import { selectTranslator } from '../preferences/preferenceSelectors';
+import { describeSosNotification } from '../sos/describeSosNotification';
 import type { RootState } from '../types';
 
 /** `id` defaults to the server's id, and `channel` to `updates`. */
@@ -32,6 +33,14 @@ export function describeNotification(
       return {
         title: t(`notifications.${content.type}`, { name: content.name }),
         body: content.destName,
+        url: buildLink('home'),
+      };
+    case 'child_signal_lost':
+      return {
+        title: t('notifications.child_signal_lost.title', {
+          name: content.name,
+        }),
+        body: t('notifications.child_signal_lost.body'),
         url: buildLink('home'),
       };
     case 'circle_joined':
@@ -74,5 +83,10 @@ export function describeNotification(
             ? { name: 'acceptInvitation', resourceId: content.outingId }
             : undefined,
       };
+    case 'sos':
+    case 'sos_delivery_check':
+    case 'sos_ended':
+    case 'sos_reminder':
+      return describeSosNotification(content, state);
   }
 }

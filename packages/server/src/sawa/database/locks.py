@@ -14,6 +14,7 @@ class LockId(IntEnum):
     ESTIMATE_JOB = 2
     TRAFFIC_JOB = 3
     ROAD_REPORTS = 4
+    EMAIL_JOB = 5
 
 
 @contextmanager

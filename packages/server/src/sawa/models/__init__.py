@@ -14,6 +14,7 @@ from sawa.models import regions as regions
 from sawa.models import road_reports as road_reports
 from sawa.models import sessions as sessions
 from sawa.models import shares as shares
+from sawa.models import sos as sos
 from sawa.models import timetables as timetables
 from sawa.models import traffic as traffic
 from sawa.models import transit_trips as transit_trips

@@ -21,6 +21,8 @@ class Notification(SQLModel, table=True):
     content: dict[str, Any] = Field(sa_type=JSONB)
     created_at: datetime
     expires_at: datetime = Field(index=True)
+    # None when no email is due: for most types, and once it is sent.
+    email_due_at: datetime | None = Field(index=True)
 
 
 class NotificationReceipt(SQLModel, table=True):

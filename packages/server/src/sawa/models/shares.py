@@ -38,6 +38,8 @@ class LocationShare(SQLModel, table=True):
     stopped_at: datetime | None = None
     # The share is paused until a later fix arrives.
     paused_at: datetime | None = None
+    # When the parents were told that a child's phone had stopped sending.
+    signal_lost_at: datetime | None = None
     # Stopped by a change of destination, and not restarted yet.
     is_interrupted: bool = False
     transit_line: str | None = None

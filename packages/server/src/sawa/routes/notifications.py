@@ -4,15 +4,18 @@ from http import HTTPStatus
 
 from fastapi import APIRouter
 
-from sawa.routes.dependencies import CallerDep, SessionDep
+from sawa.routes.dependencies import CallerDep, NowDep, SessionDep
 from sawa.schemas.notifications import NotificationConfirmationRequest
 from sawa.services import notifications
+from sawa.services.sos.alerts import record_alert_deliveries
 
 router = APIRouter()
 
 
 @router.post("/notifications/confirm", status_code=HTTPStatus.NO_CONTENT)
 def confirm_notifications(
-    request: NotificationConfirmationRequest, session: SessionDep, caller: CallerDep
+    request: NotificationConfirmationRequest, session: SessionDep, caller: CallerDep, now: NowDep
 ) -> None:
+    # In this order, rows are locked as an acknowledgement locks them, so the two cannot deadlock.
+    record_alert_deliveries(session, caller.user.id, request.notification_ids, now)
     notifications.confirm_notifications(session, caller, request.notification_ids)

@@ -22,6 +22,8 @@ from sawa.routes import (
     settings,
     shares,
     socket,
+    sos,
+    sos_delivery_checks,
     traffic,
     transit_trips,
 )
@@ -48,6 +50,8 @@ ROUTERS = [
     settings.router,
     shares.router,
     socket.router,
+    sos.router,
+    sos_delivery_checks.router,
     transit_trips.router,
     traffic.router,
 ]

@@ -12,6 +12,7 @@ from sawa.schemas.notifications import NotificationResponse
 from sawa.schemas.resources import ResourceName
 from sawa.schemas.road_reports import RoadReportEvent
 from sawa.schemas.shares import EtaEvent, PositionEvent, PositionUpdateEvent
+from sawa.schemas.sos import SosAcknowledgementEvent, SosChangedEvent
 
 
 class PingEvent(ApiModel):
@@ -67,6 +68,8 @@ type ServerEvent = Annotated[
     | ReadyEvent
     | RefusalEvent
     | ResourceChangedEvent
-    | RoadReportEvent,
+    | RoadReportEvent
+    | SosAcknowledgementEvent
+    | SosChangedEvent,
     Field(discriminator="type"),
 ]

@@ -11,18 +11,27 @@ from sawa.schemas.circles import ApprovalRequestedNotification, CircleJoinedNoti
 from sawa.schemas.contacts import ContactAcceptedNotification, ContactRequestedNotification
 from sawa.schemas.errands import ErrandNotification
 from sawa.schemas.outings import OutingNotification
-from sawa.schemas.shares import ArrivalNotification, TripStartedNotification
+from sawa.schemas.shares import (
+    ArrivalNotification,
+    ChildSignalLostNotification,
+    TripStartedNotification,
+)
+from sawa.schemas.sos import SosDeliveryCheckNotification, SosEndedNotification, SosNotification
 
 MAX_CONFIRMATION_COUNT = 200
 
 type NotificationContent = Annotated[
     ApprovalRequestedNotification
     | ArrivalNotification
+    | ChildSignalLostNotification
     | CircleJoinedNotification
     | ContactAcceptedNotification
     | ContactRequestedNotification
     | ErrandNotification
     | OutingNotification
+    | SosDeliveryCheckNotification
+    | SosEndedNotification
+    | SosNotification
     | TripStartedNotification,
     Field(discriminator="type"),
 ]

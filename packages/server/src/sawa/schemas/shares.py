@@ -134,6 +134,11 @@ class TripStartedNotification(ApiModel):
     dest_name: str
 
 
+class ChildSignalLostNotification(ApiModel):
+    type: Literal["child_signal_lost"] = "child_signal_lost"
+    name: str
+
+
 class ArrivalNotification(ApiModel):
     type: Literal["arrival"] = "arrival"
     name: str

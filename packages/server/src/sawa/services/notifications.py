@@ -14,6 +14,7 @@ from sawa.schemas.events import NotificationEvent, NotificationWithdrawnEvent
 from sawa.schemas.notifications import NotificationContent, NotificationResponse
 from sawa.services.authentication import Caller
 from sawa.services.events import publish_events
+from sawa.services.notification_emails.queue import compute_email_due_time
 
 DEFAULT_LIFETIME = timedelta(days=7)
 
@@ -42,6 +43,7 @@ def notify_users(
             content=content.model_dump(mode="json"),
             created_at=now,
             expires_at=now + lifetime,
+            email_due_at=compute_email_due_time(content.type, now),
         )
         for recipient_id in recipient_ids
     ]
@@ -123,7 +125,7 @@ def confirm_notifications(
 
 
 def delete_finished_notifications(session: Session, now: datetime) -> None:
-    """Delete notifications that expired, or that every device of the recipient confirmed."""
+    """Delete notifications that expired, or that every device confirmed and no email awaits."""
     has_receipt = exists().where(col(NotificationReceipt.notification_id) == Notification.id)
     device_has_receipt = has_receipt.where(
         col(NotificationReceipt.session_id) == DeviceSession.id
@@ -131,8 +133,5 @@ def delete_finished_notifications(session: Session, now: datetime) -> None:
     has_unconfirmed_device = exists().where(
         col(DeviceSession.user_id) == Notification.user_id, ~device_has_receipt
     )
-    session.exec(
-        delete(Notification).where(
-            or_(col(Notification.expires_at) <= now, has_receipt & ~has_unconfirmed_device)
-        )
-    )
+    is_delivered = has_receipt & ~has_unconfirmed_device & col(Notification.email_due_at).is_(None)
+    session.exec(delete(Notification).where(or_(col(Notification.expires_at) <= now, is_delivered)))

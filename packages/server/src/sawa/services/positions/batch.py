@@ -1,4 +1,4 @@
-"""Stores and broadcasts a batch of fixes, with four statements whatever its size."""
+"""Stores and broadcasts a batch of fixes, with four statements plus one for each SOS in it."""
 
 from collections import defaultdict
 from collections.abc import Mapping
@@ -20,6 +20,7 @@ from sawa.schemas.shares import LocationFix, PositionEvent, PositionResponse
 from sawa.services.positions import filters
 from sawa.services.shares.lock import acquire_shared_sharing_lock
 from sawa.services.shares.visibility import POSITION_VIEWER_IDS, is_share_open
+from sawa.services.sos.location import record_sos_fix
 
 
 class OpenShare(NamedTuple):
@@ -31,6 +32,7 @@ class OpenShare(NamedTuple):
     user_id: UUID
     session_id: UUID
     starts_at: datetime
+    # None for the share of an SOS.
     dest_lat: float | None
     dest_lng: float
     previous_at: datetime | None
@@ -126,6 +128,9 @@ def record_fixes(
         fix = fixes_by_session_id[session_id]
         if not is_fix_usable(fix, shares):
             continue
+        for share in shares:
+            if share.dest_lat is None:
+                record_sos_fix(session, UUID(share.id), fix)
         timers = compute_arrival_timers(fix, shares)
         result.arrived_share_ids += [
             UUID(share_id)

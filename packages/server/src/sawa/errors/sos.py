@@ -1,0 +1,7 @@
+"""Refusals that concern an SOS."""
+
+from sawa.errors.base import ConflictError
+
+
+class NoSosRecipientsError(ConflictError):
+    code = "no_sos_recipients"
