@@ -1,13 +1,17 @@
 // Itineraries on a grid around the default point. Rides take 2 minutes from stop to stop.
 
 import type { GeoPoint } from '../../src/helpers/geo';
+import type { TransitTrip } from '../../src/helpers/transit/transitTrip';
 import type {
   Itinerary,
   ItineraryChoices,
+  OwnShareResponse,
   RideLeg,
+  TripSummary,
   WalkLeg,
 } from '../../src/services/api/generatedApi';
 import { DEFAULT_POINT, offsetPoint } from './locations';
+import { buildOwnShare } from './shares';
 import { buildTimestamp } from './timestamps';
 
 const MINUTES_PER_STOP = 2;
@@ -102,4 +106,38 @@ export function buildItineraryChoices(
     walkSeconds: 2700,
     ...overrides,
   };
+}
+
+export function buildTransitTrip(): TransitTrip {
+  return {
+    id: 'transit-trip-1',
+    outingId: 'outing-1',
+    destination: GRID_POINTS.DESTINATION,
+    destName: 'Lake Park',
+    timeZone: 'Africa/Tunis',
+    legs: buildItinerary().legs,
+  };
+}
+
+/** The share of `buildTransitTrip`'s outing. It lasts one hour. */
+export function buildTransitShare(
+  tripOverrides: Partial<TripSummary> = {}
+): OwnShareResponse {
+  const { outingId, destination, destName } = buildTransitTrip();
+  return buildOwnShare({
+    outingId,
+    shareMode: 'trip',
+    endsAt: buildTimestamp(60),
+    trip: {
+      outingId,
+      title: 'Picnic',
+      destName,
+      destLat: destination.lat,
+      destLng: destination.lng,
+      travelMode: 'transit',
+      etaSeconds: null,
+      etaUpdatedAt: null,
+      ...tripOverrides,
+    },
+  });
 }

@@ -11,6 +11,7 @@ import { EditOutingScreen } from '../screens/outings/EditOutingScreen';
 import { NewOutingScreen } from '../screens/outings/NewOutingScreen';
 import { OutingScreen } from '../screens/outings/OutingScreen';
 import { AccountSettingsScreen } from '../screens/settings/AccountSettingsScreen';
+import { TransitTripScreen } from '../screens/transit/TransitTripScreen';
 import type { SessionPhase } from '../store/session/sessionSelectors';
 import { MainTabs } from './MainTabs';
 import type { RootRouteParams } from './routeParams';
@@ -54,6 +55,7 @@ export function RootNavigator({ phase }: RootNavigatorProps): ReactElement {
             component={OutingScreen}
             getId={({ params }) => params.outingId}
           />
+          <Stack.Screen name="TransitTrip" component={TransitTripScreen} />
         </>
       )}
     </Stack.Navigator>

@@ -18,6 +18,7 @@ const LINK_CONFIG: LinkingOptions<RootRouteParams>['config'] = {
         Home: { path: 'home', alias: ['shares'] },
       },
     },
+    TransitTrip: 'transit',
   },
 };
 

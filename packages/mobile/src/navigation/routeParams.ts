@@ -18,6 +18,7 @@ export type RootRouteParams = {
   SignIn: undefined;
   SignInCode: { email: string; challengeId: string };
   Tabs: NavigatorScreenParams<TabRouteParams> | undefined;
+  TransitTrip: undefined;
   Welcome: undefined;
 };
 

@@ -17,6 +17,9 @@ import { startSettingsListeners } from './settings/settingsListeners';
 import { startFixUploadListeners } from './sharing/fixUploadListeners';
 import { startShareExpiryListeners } from './sharing/shareExpiryListeners';
 import { startSharingListeners } from './sharing/sharingListeners';
+import { startTransitNotificationListeners } from './transit/transitNotificationListeners';
+import { startTransitProgressListeners } from './transit/transitProgressListeners';
+import { startTransitReportListeners } from './transit/transitReportListeners';
 import type { AppStore, StoreServices } from './types';
 
 const LISTENER_MODULES = [
@@ -34,6 +37,9 @@ const LISTENER_MODULES = [
   startSettingsListeners,
   startShareExpiryListeners,
   startSharingListeners,
+  startTransitNotificationListeners,
+  startTransitProgressListeners,
+  startTransitReportListeners,
 ];
 
 export function startListeners(

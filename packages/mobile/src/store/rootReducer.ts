@@ -13,6 +13,7 @@ import { offlineQueriesReducer } from './queries/offlineQueriesSlice';
 import { sessionReducer, signedOut } from './session/sessionSlice';
 import { settingsReducer } from './settings/settingsSlice';
 import { sharingReducer } from './sharing/sharingSlice';
+import { STORED_TRANSIT_KEYS, transitReducer } from './transit/transitSlice';
 
 /** Raise it, with a `migrate` step, when a stored slice changes shape. */
 const STORAGE_VERSION = 1;
@@ -57,5 +58,10 @@ export function createRootReducer(storage: KeyValueStorage) {
     session: persistSlice('session', sessionReducer, ['profile']),
     settings: persistSlice('settings', clearOnSignOut(settingsReducer)),
     sharing: persistSlice('sharing', clearOnSignOut(sharingReducer)),
+    transit: persistSlice(
+      'transit',
+      clearOnSignOut(transitReducer),
+      STORED_TRANSIT_KEYS
+    ),
   });
 }

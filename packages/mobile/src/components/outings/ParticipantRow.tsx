@@ -15,6 +15,7 @@ import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { Icon } from '../common/Icon';
+import { RiderLineText } from '../transit/RiderLineText';
 import { TRAVEL_MODE_ICONS } from './outingIcons';
 
 interface ParticipantRowProps {
@@ -60,6 +61,7 @@ export function ParticipantRow({
             {describeProgress(progress, wording)}
           </AppText>
         </View>
+        {travelMode === 'transit' && <RiderLineText userId={user.id} />}
         {children}
       </View>
       {phase === 'arrived' && <Icon glyph={Check} color="success" />}

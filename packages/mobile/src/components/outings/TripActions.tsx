@@ -14,6 +14,7 @@ import { AppText } from '../common/AppText';
 import { ButtonPair } from '../common/ButtonPair';
 import { ErrorNotice } from '../common/ErrorNotice';
 import { StartTripSheet } from '../sharing/StartTripSheet';
+import { TransitTripButton } from '../transit/TransitTripButton';
 
 interface TripActionsProps {
   outing: OutingResponse;
@@ -58,6 +59,9 @@ export function TripActions({
   return (
     <>
       <ErrorNotice error={arrival.error ?? preparation.error} />
+      {share?.isSendingDevice && share.trip?.travelMode === 'transit' && (
+        <TransitTripButton outing={outing} />
+      )}
       {share ? (
         <ButtonPair
           secondary={arrivalButton}

@@ -8,10 +8,15 @@ import {
 } from '../../helpers/outings/participants';
 import { buildAudienceOptions } from '../../helpers/sharing/audience';
 import { buildSharingWindow } from '../../helpers/sharing/sharingWindow';
+import {
+  buildTransitTarget,
+  computeDurationSeconds,
+} from '../../helpers/transit/transitTrip';
 import { useAsyncAction } from '../../hooks/common/useAsyncAction';
 import { useRequestId } from '../../hooks/common/useRequestId';
 import { useOwnPoint } from '../../hooks/location/useOwnPoint';
 import { useSession } from '../../hooks/session/useSession';
+import { useItinerarySearch } from '../../hooks/transit/useItinerarySearch';
 import {
   useGetTravelTimesQuery,
   type OutingResponse,
@@ -19,11 +24,14 @@ import {
 import { selectCirclePeers } from '../../store/circles/circleSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { startTrip } from '../../store/sharing/sharingThunks';
+import { selectHasTransitTrip } from '../../store/transit/transitSelectors';
 import { Button } from '../common/Button';
 import { ErrorNotice } from '../common/ErrorNotice';
 import { ModalSheet } from '../common/ModalSheet';
+import { Notice } from '../common/Notice';
 import { Section } from '../common/Section';
 import { UserPills } from '../contacts/UserPills';
+import { ItineraryPicker } from '../transit/ItineraryPicker';
 import { SharingWindowPicker } from './SharingWindowPicker';
 import { TravelModeSelector } from './TravelModeSelector';
 
@@ -59,10 +67,21 @@ export function StartTripSheet({
     origin ? { origin, destination: getDestinationPoint(outing) } : skipToken
   );
 
+  const transitTarget = buildTransitTarget(outing);
+  const search = useItinerarySearch(origin, transitTarget);
+  const itinerary = search.selectedItinerary;
+  const hasTransitTrip = useAppSelector(state =>
+    selectHasTransitTrip(state, transitTarget)
+  );
+  const needsItinerary = travelMode === 'transit' && !hasTransitTrip;
+
   const start = useAsyncAction(async () => {
     const trip = { outingId: outing.id, travelMode, sharingWindow, audience };
     await dispatch(startTrip({ ...trip, id: getRequestId(trip) }));
     onClose();
+    if (needsItinerary) {
+      search.followItinerary();
+    }
   });
 
   return (
@@ -75,6 +94,7 @@ export function StartTripSheet({
           <Button
             label={t('sharing.startSharing')}
             isLoading={start.isRunning}
+            isDisabled={needsItinerary && !itinerary}
             onPress={start.run}
           />
         </>
@@ -83,11 +103,21 @@ export function StartTripSheet({
       <TravelModeSelector
         options={[
           { mode: 'drive', seconds: travelTimes?.driveSeconds },
+          {
+            mode: 'transit',
+            seconds: itinerary && computeDurationSeconds(itinerary),
+          },
           { mode: 'walk', seconds: travelTimes?.walkSeconds },
         ]}
         value={travelMode}
         onChange={setTravelMode}
       />
+      {needsItinerary && (
+        <ItineraryPicker search={search} onWalk={() => setTravelMode('walk')} />
+      )}
+      {travelMode === 'transit' && hasTransitTrip && (
+        <Notice tone="neutral" message={t('transit.currentItineraryKept')} />
+      )}
       <Section title={t('sharing.window')}>
         <SharingWindowPicker
           value={sharingWindow}

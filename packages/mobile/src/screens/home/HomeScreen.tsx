@@ -12,6 +12,7 @@ import { LocationNotices } from '../../components/permissions/LocationNotices';
 import { SettingsButton } from '../../components/settings/SettingsButton';
 import { ShareMarker } from '../../components/sharing/ShareMarker';
 import { VisibleShareRow } from '../../components/sharing/VisibleShareRow';
+import { TransitTripCard } from '../../components/transit/TransitTripCard';
 import { keepLatestSharePerUser } from '../../helpers/sharing/visibleShare';
 import { useOwnPoint } from '../../hooks/location/useOwnPoint';
 import { useListOutingsQuery } from '../../services/api/generatedApi';
@@ -45,6 +46,7 @@ export function HomeScreen(): ReactElement {
       }
     >
       <LocationNotices />
+      <TransitTripCard />
       <QueryState query={outingsQuery}>
         {outings => (
           <OutingList

@@ -3,6 +3,7 @@ import type { LocalNotification } from '../../services/device/notificationTypes'
 import { selectIsGranted } from '../permissions/permissionsSlice';
 import { selectIsSessionActive } from '../session/sessionSelectors';
 import { selectSharingActivity } from '../sharing/sharingActivity';
+import { selectTransitActivity } from '../transit/transitActivity';
 import type { RootState } from '../types';
 
 export interface BackgroundActivity {
@@ -13,7 +14,7 @@ export interface BackgroundActivity {
 
 /** In order of priority. Each is memoised, and returns null while inactive. */
 const ACTIVITY_SELECTORS: ((state: RootState) => BackgroundActivity | null)[] =
-  [selectSharingActivity];
+  [selectTransitActivity, selectSharingActivity];
 
 function listActivities(state: RootState): BackgroundActivity[] {
   if (!selectIsSessionActive(state)) {

@@ -4,6 +4,7 @@ import type { NotificationAction } from '../../services/device/notificationTypes
 import { takeErrandFromNotification } from '../errands/errandThunks';
 import { extendShare } from '../sharing/sharingThunks';
 import { shareStopped } from '../sharing/sharingSlice';
+import { endTransitTrip } from '../transit/transitThunks';
 import type { AppThunk } from '../types';
 
 /** A thunk rejects on failure, and a new notification then tells the user. */
@@ -17,6 +18,7 @@ export const NOTIFICATION_ACTIONS: Partial<
         answerRequest: { isAccepted: true },
       })
     ).unwrap(),
+  endTransitTrip,
   extendShare,
   stopSharing: shareId => dispatch => dispatch(shareStopped(shareId)),
   takeErrand: takeErrandFromNotification,

@@ -1,5 +1,4 @@
 // Sends this phone's fixes while it has an open share.
-import { SECOND_MS } from '../../config/time';
 import type { LocationFix } from '../../helpers/geo';
 import { getDestinationPoint } from '../../helpers/outings/participants';
 import {
@@ -10,20 +9,16 @@ import {
 import { generatedApi } from '../../services/api/generatedApi';
 import { getServerTimeMs } from '../connection/connectionSlice';
 import type { ListenerContext } from '../listenerContext';
-import { fixReceived, refreshOwnFix } from '../location/locationSlice';
+import { fixReceived } from '../location/locationSlice';
 import {
   selectHasUnconfirmedStop,
   selectIsSendingFixes,
   selectSendingShares,
 } from './sharingSelectors';
 
-/** iOS reports nothing while stationary, so a silent watcher is polled. */
-const FIX_POLL_INTERVAL_MS = 10 * SECOND_MS;
-
 export function startFixUploadListeners(context: ListenerContext): void {
   const { dispatch, getState, realtime } = context;
   let lastUploadedFix: LocationFix | null = null;
-  let lastReceiptTimeMs = 0;
 
   function uploadFixIfDue(fix: LocationFix): void {
     const state = getState();
@@ -62,20 +57,10 @@ export function startFixUploadListeners(context: ListenerContext): void {
     lastUploadedFix = null;
   }
 
-  context.onAction(fixReceived.match, ({ payload }) => {
-    lastReceiptTimeMs = Date.now();
-    uploadFixIfDue(payload);
-  });
+  context.onAction(fixReceived.match, ({ payload }) => uploadFixIfDue(payload));
   context.onServerEvent('ready', uploadNextFixAtOnce);
   context.watchState(selectSendingShares, uploadNextFixAtOnce);
   context.watchState(selectIsSendingFixes, uploadNextFixAtOnce);
-  context.repeatWhile(
-    selectIsSendingFixes,
-    FIX_POLL_INTERVAL_MS,
-    () =>
-      Date.now() - lastReceiptTimeMs > FIX_POLL_INTERVAL_MS / 2 &&
-      dispatch(refreshOwnFix())
-  );
   context.onServerEvent('refusal', ({ error }) => {
     if (error.code === 'share_closed') {
       dispatch(generatedApi.util.invalidateTags(['shares']));
