@@ -1,0 +1,94 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  buildGridPoint,
+  buildItineraryChoices,
+  buildTransitShare,
+  GRID_POINTS,
+} from '../../../dev/factories/itineraries';
+import { renderScreen } from '../../../dev/testing/renderScreen';
+import {
+  travelThrough,
+  startTripAtFirstStop,
+} from '../../../dev/testing/transitRides';
+import { TransitTripScreen } from './TransitTripScreen';
+
+const { B, C, D } = GRID_POINTS;
+
+async function renderTrip({ device, responses } = {}) {
+  const app = await renderScreen(TransitTripScreen, {
+    device,
+    responses: { listOwnShares: [buildTransitShare()], ...responses },
+  });
+  await startTripAtFirstStop(app);
+  return app;
+}
+
+function pressButton(app, name) {
+  return app.runAndWait(() =>
+    fireEvent.press(screen.getAllByRole('button', { name }).at(-1))
+  );
+}
+
+test('shows the next stop and the stops remaining', async () => {
+  const app = await renderTrip();
+
+  await travelThrough(app, B);
+
+  expect(screen.getByRole('heading', { name: 'Stop C' })).toBeOnTheScreen();
+  expect(screen.getByText('Bus 1 · 2 stops to Stop D')).toBeOnTheScreen();
+});
+
+test('lists every ride in the timeline', async () => {
+  await renderTrip();
+
+  expect(screen.getByText('From Stop A · 3 stops')).toBeOnTheScreen();
+  expect(screen.getByText('From Stop E · 2 stops')).toBeOnTheScreen();
+});
+
+test('warns that there are no stop alerts when notifications are denied', async () => {
+  await renderTrip({ device: { permissions: { notifications: 'denied' } } });
+
+  expect(screen.getByText(/you won’t get stop alerts/)).toBeOnTheScreen();
+});
+
+test('warns when a delay puts the connection at risk', async () => {
+  const app = await renderTrip();
+
+  await travelThrough(app, B, B, B);
+
+  expect(screen.getByText(/may miss your connection/)).toBeOnTheScreen();
+});
+
+test('follows a new itinerary after a missed stop', async () => {
+  const app = await renderTrip({
+    responses: { searchItineraries: () => buildItineraryChoices() },
+  });
+  await travelThrough(app, B, C, D, buildGridPoint(2400));
+  expect(
+    screen.getByRole('heading', { name: 'You’ve passed your stop' })
+  ).toBeOnTheScreen();
+
+  await pressButton(app, 'New itinerary');
+  await pressButton(app, 'Follow this itinerary');
+
+  expect(screen.getByRole('heading', { name: 'Stop A' })).toBeOnTheScreen();
+});
+
+test('switches to walking when no itinerary is left', async () => {
+  const searchItineraries = buildItineraryChoices({ itineraries: [] });
+  const app = await renderTrip({ responses: { searchItineraries } });
+
+  await pressButton(app, 'New itinerary');
+  await pressButton(app, 'Walk instead');
+
+  expect(app.http.listRequests('switchToWalking')).toHaveLength(1);
+});
+
+test('ends the trip after a confirmation', async () => {
+  const app = await renderTrip();
+
+  await pressButton(app, 'End trip');
+  await pressButton(app, 'End trip');
+
+  expect(screen.getByText('Your transit trip is over')).toBeOnTheScreen();
+});
