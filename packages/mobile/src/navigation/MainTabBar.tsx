@@ -5,10 +5,12 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { SharingIndicator } from '../components/sharing/SharingIndicator';
+import { SosIndicator } from '../components/sos/SosIndicator';
 
 export function MainTabBar(props: BottomTabBarProps): ReactElement {
   return (
     <>
+      <SosIndicator />
       <SharingIndicator />
       <BottomTabBar {...props} />
     </>

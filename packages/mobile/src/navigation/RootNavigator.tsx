@@ -11,6 +11,9 @@ import { EditOutingScreen } from '../screens/outings/EditOutingScreen';
 import { NewOutingScreen } from '../screens/outings/NewOutingScreen';
 import { OutingScreen } from '../screens/outings/OutingScreen';
 import { AccountSettingsScreen } from '../screens/settings/AccountSettingsScreen';
+import { SosAlertScreen } from '../screens/sos/SosAlertScreen';
+import { SosDeliveryCheckScreen } from '../screens/sos/SosDeliveryCheckScreen';
+import { SosScreen } from '../screens/sos/SosScreen';
 import { TransitTripScreen } from '../screens/transit/TransitTripScreen';
 import type { SessionPhase } from '../store/session/sessionSelectors';
 import { MainTabs } from './MainTabs';
@@ -54,6 +57,21 @@ export function RootNavigator({ phase }: RootNavigatorProps): ReactElement {
             name="Outing"
             component={OutingScreen}
             getId={({ params }) => params.outingId}
+          />
+          <Stack.Screen
+            name="Sos"
+            component={SosScreen}
+            // On iOS, a finger that drifts during the hold would swipe back.
+            options={{ gestureEnabled: false }}
+          />
+          <Stack.Screen
+            name="SosAlert"
+            component={SosAlertScreen}
+            getId={({ params }) => params.sosId}
+          />
+          <Stack.Screen
+            name="SosDeliveryCheck"
+            component={SosDeliveryCheckScreen}
           />
           <Stack.Screen name="TransitTrip" component={TransitTripScreen} />
         </>

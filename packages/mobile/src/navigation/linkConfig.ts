@@ -13,6 +13,9 @@ const LINK_CONFIG: LinkingOptions<RootRouteParams>['config'] = {
     Contacts: 'contacts',
     EnterCode: 'invite/:code',
     Outing: 'outings/:outingId',
+    Sos: 'sos',
+    SosAlert: 'sos/:sosId',
+    SosDeliveryCheck: 'sos-delivery-check',
     Tabs: {
       screens: {
         Home: { path: 'home', alias: ['shares'] },

@@ -17,6 +17,9 @@ export type RootRouteParams = {
   ProfileSetup: undefined;
   SignIn: undefined;
   SignInCode: { email: string; challengeId: string };
+  Sos: undefined;
+  SosAlert: { sosId: string };
+  SosDeliveryCheck: undefined;
   Tabs: NavigatorScreenParams<TabRouteParams> | undefined;
   TransitTrip: undefined;
   Welcome: undefined;

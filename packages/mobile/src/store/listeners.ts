@@ -17,6 +17,9 @@ import { startSettingsListeners } from './settings/settingsListeners';
 import { startFixUploadListeners } from './sharing/fixUploadListeners';
 import { startShareExpiryListeners } from './sharing/shareExpiryListeners';
 import { startSharingListeners } from './sharing/sharingListeners';
+import { startSosAlertListeners } from './sos/sosAlertListeners';
+import { startSosReadinessListeners } from './sos/sosReadinessListeners';
+import { startSosSendingListeners } from './sos/sosSendingListeners';
 import { startTransitNotificationListeners } from './transit/transitNotificationListeners';
 import { startTransitProgressListeners } from './transit/transitProgressListeners';
 import { startTransitReportListeners } from './transit/transitReportListeners';
@@ -37,6 +40,9 @@ const LISTENER_MODULES = [
   startSettingsListeners,
   startShareExpiryListeners,
   startSharingListeners,
+  startSosAlertListeners,
+  startSosReadinessListeners,
+  startSosSendingListeners,
   startTransitNotificationListeners,
   startTransitProgressListeners,
   startTransitReportListeners,

@@ -13,6 +13,8 @@ import { offlineQueriesReducer } from './queries/offlineQueriesSlice';
 import { sessionReducer, signedOut } from './session/sessionSlice';
 import { settingsReducer } from './settings/settingsSlice';
 import { sharingReducer } from './sharing/sharingSlice';
+import { sosReadinessReducer } from './sos/sosReadinessSlice';
+import { sosReducer } from './sos/sosSlice';
 import { STORED_TRANSIT_KEYS, transitReducer } from './transit/transitSlice';
 
 /** Raise it, with a `migrate` step, when a stored slice changes shape. */
@@ -58,6 +60,12 @@ export function createRootReducer(storage: KeyValueStorage) {
     session: persistSlice('session', sessionReducer, ['profile']),
     settings: persistSlice('settings', clearOnSignOut(settingsReducer)),
     sharing: persistSlice('sharing', clearOnSignOut(sharingReducer)),
+    sos: persistSlice('sos', clearOnSignOut(sosReducer)),
+    sosReadiness: persistSlice(
+      'sosReadiness',
+      clearOnSignOut(sosReadinessReducer),
+      ['isStayReachableEnabled', 'openChecks']
+    ),
     transit: persistSlice(
       'transit',
       clearOnSignOut(transitReducer),

@@ -12,6 +12,7 @@ import { LocationNotices } from '../../components/permissions/LocationNotices';
 import { SettingsButton } from '../../components/settings/SettingsButton';
 import { ShareMarker } from '../../components/sharing/ShareMarker';
 import { VisibleShareRow } from '../../components/sharing/VisibleShareRow';
+import { SosButton } from '../../components/sos/SosButton';
 import { TransitTripCard } from '../../components/transit/TransitTripCard';
 import { keepLatestSharePerUser } from '../../helpers/sharing/visibleShare';
 import { useOwnPoint } from '../../hooks/location/useOwnPoint';
@@ -39,6 +40,7 @@ export function HomeScreen(): ReactElement {
           ))}
         </>
       }
+      floatingActions={<SosButton onPress={() => navigation.navigate('Sos')} />}
       topBar={
         <SettingsButton
           onPress={() => navigation.navigate('AccountSettings')}

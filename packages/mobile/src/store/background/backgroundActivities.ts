@@ -3,6 +3,10 @@ import type { LocalNotification } from '../../services/device/notificationTypes'
 import { selectIsGranted } from '../permissions/permissionsSlice';
 import { selectIsSessionActive } from '../session/sessionSelectors';
 import { selectSharingActivity } from '../sharing/sharingActivity';
+import {
+  selectStayReachableActivity,
+  selectUnsentSosActivity,
+} from '../sos/sosActivities';
 import { selectTransitActivity } from '../transit/transitActivity';
 import type { RootState } from '../types';
 
@@ -14,7 +18,12 @@ export interface BackgroundActivity {
 
 /** In order of priority. Each is memoised, and returns null while inactive. */
 const ACTIVITY_SELECTORS: ((state: RootState) => BackgroundActivity | null)[] =
-  [selectTransitActivity, selectSharingActivity];
+  [
+    selectUnsentSosActivity,
+    selectTransitActivity,
+    selectSharingActivity,
+    selectStayReachableActivity,
+  ];
 
 function listActivities(state: RootState): BackgroundActivity[] {
   if (!selectIsSessionActive(state)) {

@@ -5,6 +5,7 @@ import { takeErrandFromNotification } from '../errands/errandThunks';
 import { extendShare } from '../sharing/sharingThunks';
 import { shareStopped } from '../sharing/sharingSlice';
 import { endTransitTrip } from '../transit/transitThunks';
+import { acknowledgeSos } from '../sos/sosThunks';
 import type { AppThunk } from '../types';
 
 /** A thunk rejects on failure, and a new notification then tells the user. */
@@ -19,6 +20,7 @@ export const NOTIFICATION_ACTIONS: Partial<
       })
     ).unwrap(),
   endTransitTrip,
+  acknowledgeSos,
   extendShare,
   stopSharing: shareId => dispatch => dispatch(shareStopped(shareId)),
   takeErrand: takeErrandFromNotification,

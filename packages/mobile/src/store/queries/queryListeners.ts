@@ -16,6 +16,7 @@ import {
 /** Subscribed for the whole session, so that selectors and listeners can read them. */
 const SESSION_QUERY_NAMES = [
   ...OFFLINE_QUERY_NAMES,
+  'listSosEvents',
   'listVisibleShares',
 ] as const;
 
@@ -46,7 +47,7 @@ function subscribeToSessionQueries(): AppThunk {
 }
 
 /** `invalidateTags` alone waits for every pending request, however slow and unrelated. */
-function refetchQueries(tags: (typeof addTagTypes)[number][]): AppThunk {
+export function refetchQueries(tags: (typeof addTagTypes)[number][]): AppThunk {
   return (dispatch, getState) => {
     dispatch(util.invalidateTags(tags));
     for (const query of util.selectInvalidatedBy(getState(), tags)) {

@@ -9,6 +9,7 @@ import type {
 import type { NotificationDescription } from '../notifications/describeNotification';
 import { selectTranslator } from '../preferences/preferenceSelectors';
 import type { RootState } from '../types';
+import { selectSosReadiness } from './sosReadinessSlice';
 
 /** An alert and its reminders share one id, so that each replaces the previous one. */
 export function buildSosNotificationId(sosId: string): string {
@@ -46,7 +47,11 @@ export function describeSosNotification(
     case 'sos_delivery_check':
       return {
         title: t('sos.check.notificationTitle', { name }),
-        body: t('sos.check.notificationReady'),
+        body: t(
+          selectSosReadiness(state) === 'ready'
+            ? 'sos.check.notificationReady'
+            : 'sos.check.notificationNotReady'
+        ),
         url: buildLink('sos-delivery-check'),
       };
   }

@@ -1,0 +1,213 @@
+// An SOS and its delivery check, between the phones of one circle.
+import type { Locator } from '@playwright/test';
+import type { Account, DevApiClient } from '../dev/api/DevApiClient';
+import { expect, test } from './support/fixtures';
+import type { Phone } from './support/Phone';
+
+type AdvanceClock = (
+  seconds: number,
+  options?: { stepSeconds: number }
+) => Promise<void>;
+
+async function createFamily(
+  server: DevApiClient
+): Promise<Record<'parent' | 'adult' | 'child', Account>> {
+  const parent = await server.createUser('Leila', { phone: '+21620123456' });
+  const adult = await server.createUser('Omar');
+  const circle = await server.createCircle({
+    parents: [parent],
+    adults: [adult],
+  });
+  return { parent, adult, child: await server.createChild('Yara', circle.id) };
+}
+
+function getButton({ page }: Phone, name: string): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+function getHeading({ page }: Phone, name: string): Locator {
+  return page.getByRole('heading', { name });
+}
+
+function getMemberRow({ page }: Phone, name: string): Locator {
+  return page.getByRole('listitem').filter({ hasText: name });
+}
+
+async function holdSosButton(
+  phone: Phone,
+  seconds: number,
+  advanceClock: AdvanceClock
+): Promise<void> {
+  await getButton(phone, 'SOS').click();
+  await getButton(phone, 'Send SOS').hover();
+  await phone.page.mouse.down();
+  await advanceClock(seconds);
+  await phone.page.mouse.up();
+}
+
+async function sendSos(
+  phone: Phone,
+  advanceClock: AdvanceClock
+): Promise<void> {
+  await holdSosButton(phone, 3, advanceClock);
+  await advanceClock(5, { stepSeconds: 1 });
+}
+
+test('acceptance 9: an SOS alerts all members with its location, and acknowledgements appear', async ({
+  server,
+  openPhone,
+  advanceClock,
+}) => {
+  const family = await createFamily(server);
+  const parent = await openPhone(family.parent);
+  const adult = await openPhone(family.adult);
+  const child = await openPhone(family.child, {
+    location: { lat: 36.004, lng: 10.002 },
+  });
+
+  await sendSos(child, advanceClock);
+
+  for (const member of [parent, adult]) {
+    expect(await member.waitForNotification('Yara needs help')).toMatchObject({
+      channel: 'sos',
+    });
+    await expect(getHeading(member, 'Yara needs help')).toBeVisible();
+    await expect(member.page.getByText('36.00400, 10.00200')).toBeVisible();
+  }
+  await expect(getMemberRow(child, 'Leila')).toContainText('Delivered');
+
+  await getButton(parent, 'Acknowledge').click();
+  await adult.pressNotificationAction('Yara needs help');
+
+  await expect(getMemberRow(child, 'Leila')).toContainText('Acknowledged');
+  await expect(getMemberRow(child, 'Omar')).toContainText('Acknowledged');
+});
+
+test('a tap on the SOS ring sends nothing', async ({
+  server,
+  openPhone,
+  advanceClock,
+}) => {
+  const family = await createFamily(server);
+  const child = await openPhone(family.child);
+  await getButton(child, 'SOS').click();
+
+  await getButton(child, 'Send SOS').click();
+  await advanceClock(10, { stepSeconds: 1 });
+
+  await expect(getButton(child, 'Send SOS')).toBeVisible();
+  expect(await family.parent.api.listSosEvents()).toEqual([]);
+});
+
+test('an offline SOS survives a restart and reaches a member who connects later', async ({
+  server,
+  openPhone,
+  advanceClock,
+}) => {
+  const family = await createFamily(server);
+  const child = await openPhone(family.child, {
+    permissions: { location: 'denied' },
+  });
+  await expect(child.page.getByText('No outings yet')).toBeVisible();
+  await child.setOnline(false);
+  await sendSos(child, advanceClock);
+  await expect(getHeading(child, 'Not sent yet')).toBeVisible();
+
+  await child.restartApp();
+  await getButton(child, 'SOS not sent yet').click();
+  await child.setOnline(true);
+
+  await expect(getMemberRow(child, 'Leila')).toContainText('Not delivered');
+  const parent = await openPhone(family.parent);
+  await expect(parent.page.getByText('Location unavailable')).toBeVisible();
+  await expect(getMemberRow(child, 'Leila')).toContainText('Delivered');
+});
+
+test('an SOS is emailed, and repeats after a minute without an acknowledgement', async ({
+  server,
+  openPhone,
+  advanceClock,
+}) => {
+  const family = await createFamily(server);
+  const parent = await openPhone(family.parent);
+  await family.child.api.startSos({ id: crypto.randomUUID() });
+  await parent.waitForNotification('Yara needs help');
+
+  await advanceClock(60);
+
+  await expect.poll(() => parent.listNotificationHistory()).toHaveLength(2);
+  await expect
+    .poll(() => server.listEmails())
+    .toContainEqual(
+      expect.objectContaining({
+        recipient: family.parent.profile.email,
+        subject: 'SOS: Yara needs help',
+      })
+    );
+});
+
+test('an SOS stays on Home until its sender is safe', async ({
+  server,
+  openPhone,
+}) => {
+  const family = await createFamily(server);
+  await family.adult.api.startSos({ id: crypto.randomUUID() });
+  const sender = await openPhone(family.adult);
+  const parent = await openPhone(family.parent);
+  await expect(getHeading(parent, 'Omar needs help')).toBeVisible();
+  await getButton(parent, 'Back').click();
+  await expect(getButton(parent, 'Omar needs help')).toBeVisible();
+
+  await getButton(sender, 'Your SOS is active').click();
+  await getButton(sender, 'I’m safe').click();
+  await getButton(sender, 'End SOS').click();
+
+  await parent.waitForNotification('Omar is safe');
+  await expect(getButton(parent, 'Omar needs help')).toBeHidden();
+  expect(await family.parent.api.listVisibleShares()).toEqual([]);
+});
+
+test('a parent ends a child’s SOS', async ({ server, openPhone }) => {
+  const family = await createFamily(server);
+  await family.child.api.startSos({ id: crypto.randomUUID() });
+  const parent = await openPhone(family.parent);
+
+  await getButton(parent, 'End SOS').click();
+  await parent.page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'End SOS' })
+    .click();
+
+  await expect(
+    getHeading(parent, 'A parent ended the SOS from Yara')
+  ).toBeVisible();
+});
+
+test('SosDeliveryCheck shows whose phone would ring, and follows a member’s fix', async ({
+  server,
+  openPhone,
+}) => {
+  const family = await createFamily(server);
+  const parent = await openPhone(family.parent);
+  const adult = await openPhone(family.adult, {
+    permissions: { notifications: 'denied' },
+  });
+
+  await getButton(parent, 'SOS').click();
+  await getButton(parent, 'Test SOS').click();
+  await getButton(parent, 'Send a test').click();
+
+  await adult.page.getByText('Test only: Leila is testing SOS').click();
+  await expect(getButton(adult, 'Open settings')).toBeVisible();
+  await expect(getMemberRow(parent, 'Omar')).toContainText(
+    'notifications are off'
+  );
+  await expect(getMemberRow(parent, 'Yara')).toContainText('Not received');
+
+  await adult.setPermissions({ notifications: 'granted' });
+
+  await expect(getMemberRow(parent, 'Omar')).toContainText(
+    'rings through quiet mode'
+  );
+  expect(await family.adult.api.listVisibleShares()).toEqual([]);
+});

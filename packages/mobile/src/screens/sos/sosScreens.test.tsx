@@ -1,0 +1,256 @@
+// The SOS screens, as a sender and a recipient use them.
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { buildCircle, buildCircleMember } from '../../../dev/factories/circles';
+import { buildReceivedSos, buildSentSos } from '../../../dev/factories/sos';
+import { buildTimestamp } from '../../../dev/factories/timestamps';
+import { OTHER_USER } from '../../../dev/factories/users';
+import { acceptSosRequests } from '../../../dev/testing/acceptSosRequests';
+import { renderScreen } from '../../../dev/testing/renderScreen';
+import type { AppOptions } from '../../../dev/testing/startApp';
+import type { TestApp } from '../../../dev/testing/TestApp';
+import { SECOND_MS } from '../../config/time';
+import type {
+  SosDeliveryCheckResultResponse,
+  SosResponse,
+} from '../../services/api/generatedApi';
+import { SosAlertScreen } from './SosAlertScreen';
+import { SosDeliveryCheckScreen } from './SosDeliveryCheckScreen';
+import { SosScreen } from './SosScreen';
+
+const MEMBER = { ...OTHER_USER, phone: '+21620123456' };
+const CIRCLE = buildCircle({
+  members: [buildCircleMember(), buildCircleMember({ user: MEMBER })],
+});
+
+function pressButton(app: TestApp, name: string | RegExp) {
+  return app.runAndWait(() =>
+    fireEvent.press(screen.getByRole('button', { name }))
+  );
+}
+
+describe('SosScreen', () => {
+  function renderSosScreen({ responses, ...options }: AppOptions = {}) {
+    return renderScreen(SosScreen, {
+      responses: { listCircles: [CIRCLE], ...responses },
+      ...options,
+    });
+  }
+
+  function activateSosButton(app: TestApp, eventName = 'accessibilityTap') {
+    return app.runAndWait(() =>
+      fireEvent(screen.getByRole('button', { name: 'Send SOS' }), eventName)
+    );
+  }
+
+  test('lists the recipients before the hold', async () => {
+    await renderSosScreen();
+
+    expect(screen.getByText('Karim')).toBeVisible();
+  });
+
+  test('offers only the emergency call without a circle', async () => {
+    await renderSosScreen({ responses: { listCircles: [] } });
+
+    expect(screen.queryByRole('button', { name: 'Send SOS' })).toBeNull();
+    expect(
+      screen.getByRole('button', { name: /emergency number/ })
+    ).toBeVisible();
+  });
+
+  test.each([
+    ['GB', '999'],
+    ['US', '911'],
+    ['TN', '197'],
+    ['FR', '112'],
+  ])(
+    'calls the emergency number of %s',
+    async (countryCode, expectedNumber) => {
+      const app = await renderSosScreen({
+        device: { deviceInfo: { countryCode } },
+      });
+
+      await pressButton(app, /emergency number/);
+
+      expect(app.device.links.dialledNumbers).toEqual([expectedNumber]);
+    }
+  );
+
+  test('drafts an SMS with the location to the circle, offline too', async () => {
+    const app = await renderSosScreen();
+    await app.restartApp({ isOnline: false });
+
+    await pressButton(app, 'Text family');
+
+    expect(app.device.links.smsDrafts).toEqual([
+      {
+        phoneNumbers: [MEMBER.phone],
+        body: expect.stringMatching(/\n36\.00000, 10\.00000$/),
+      },
+    ]);
+  });
+
+  test.each(['accessibilityTap', 'accessibilityAction'])(
+    'starts the countdown on a screen reader’s %s',
+    async eventName => {
+      const app = await renderSosScreen();
+
+      await activateSosButton(app, eventName);
+
+      expect(screen.getByText('Your SOS is about to be sent')).toBeVisible();
+    }
+  );
+
+  test('shows each member’s delivery once the SOS is sent', async () => {
+    const app = await renderSosScreen();
+    acceptSosRequests(app);
+
+    await activateSosButton(app);
+    await app.advanceTime(5 * SECOND_MS);
+
+    expect(screen.getByText('Not delivered')).toBeVisible();
+  });
+
+  test('shows why the server refused the SOS', async () => {
+    const app = await renderSosScreen();
+    app.http.refuseRequests('startSos', 409, 'no_sos_recipients');
+
+    await activateSosButton(app);
+    await app.advanceTime(5 * SECOND_MS);
+
+    expect(screen.getByText('Not sent yet')).toBeVisible();
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'Nobody else is in your circle yet.'
+    );
+  });
+
+  test('calls a recipient', async () => {
+    const sos = buildSentSos({
+      recipients: [{ user: MEMBER, status: 'delivered' }],
+    });
+    const app = await renderSosScreen({ responses: { listSosEvents: [sos] } });
+
+    await pressButton(app, 'Call Karim');
+
+    expect(app.device.links.dialledNumbers).toEqual([MEMBER.phone]);
+  });
+
+  test('offers a new SOS once the share has expired', async () => {
+    const sos = buildSentSos({ shareEndsAt: buildTimestamp(-1) });
+
+    await renderSosScreen({ responses: { listSosEvents: [sos] } });
+
+    expect(
+      screen.getByRole('button', { name: 'Send a new SOS' })
+    ).toBeVisible();
+  });
+
+  test('says that an end made offline has not reached the family', async () => {
+    const app = await renderSosScreen({
+      responses: { listSosEvents: [buildSentSos()] },
+    });
+    await app.setOnline(false);
+
+    await pressButton(app, 'I’m safe');
+    await pressButton(app, 'End SOS');
+
+    expect(screen.getByText(/hasn’t been told/)).toBeVisible();
+  });
+});
+
+describe('SosAlertScreen', () => {
+  function renderAlert(overrides: Partial<SosResponse>, options?: AppOptions) {
+    const responses = { listSosEvents: [buildReceivedSos(overrides)] };
+    return renderScreen(SosAlertScreen, {
+      params: { sosId: 'sos-1' },
+      responses,
+      ...options,
+    });
+  }
+
+  test('says that the location is unavailable', async () => {
+    await renderAlert({
+      lat: null,
+      lng: null,
+      accuracyM: null,
+      locatedAt: null,
+    });
+
+    expect(screen.getByText('Location unavailable')).toBeOnTheScreen();
+  });
+
+  test('gives the age of the last fix after the share has expired', async () => {
+    await renderAlert({
+      shareEndsAt: buildTimestamp(-120),
+      locatedAt: buildTimestamp(-120),
+    });
+
+    expect(screen.getByText(/2 h ago/)).toBeOnTheScreen();
+  });
+
+  test('shows a failed acknowledgement', async () => {
+    const app = await renderAlert({});
+    app.http.refuseRequests('acknowledgeSos', 404, 'not_found');
+
+    await pressButton(app, 'Acknowledge');
+
+    expect(screen.getByRole('alert')).toBeVisible();
+  });
+
+  test('offers no End SOS to a member who cannot end it', async () => {
+    await renderAlert({ canEnd: false });
+
+    expect(screen.queryByRole('button', { name: 'End SOS' })).toBeNull();
+  });
+
+  test.each<[Partial<SosResponse>, string]>([
+    [{ state: 'resolved' }, 'Karim is safe'],
+    [{ state: 'cancelled' }, 'Karim cancelled the SOS'],
+    [
+      { state: 'resolved', isEndedByParent: true },
+      'A parent ended the SOS from Karim',
+    ],
+  ])('words the outcome %j', async (outcome, expectedTitle) => {
+    await renderAlert(outcome);
+
+    expect(screen.getByText(expectedTitle)).toBeVisible();
+  });
+
+  test('offers a retry, not an outcome, when the SOS cannot be loaded', async () => {
+    const app = await renderAlert({}, { device: { isOnline: false } });
+
+    await app.advanceTime(5 * SECOND_MS);
+
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeVisible();
+  });
+});
+
+describe('SosDeliveryCheckScreen', () => {
+  function renderResult(result: Omit<SosDeliveryCheckResultResponse, 'user'>) {
+    const check = {
+      id: 'check-1',
+      createdAt: buildTimestamp(-30),
+      results: [{ user: MEMBER, ...result }],
+    };
+    return renderScreen(SosDeliveryCheckScreen, {
+      responses: { listCircles: [CIRCLE], getLatestSosDeliveryCheck: check },
+    });
+  }
+
+  test('shows the delay of a phone that received the test late', async () => {
+    await renderResult({
+      readiness: 'ready',
+      deliveredAt: buildTimestamp(-18),
+    });
+
+    expect(screen.getByText('Received 12 min late')).toBeVisible();
+  });
+
+  test('offers to stay reachable on Android only', async () => {
+    await renderResult({ readiness: null, deliveredAt: null });
+
+    expect(screen.queryAllByText('Stay reachable for SOS')).toHaveLength(
+      Platform.OS === 'android' ? 1 : 0
+    );
+  });
+});
