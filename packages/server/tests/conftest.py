@@ -2,6 +2,7 @@
 
 pytest_plugins = [
     "tests.fixtures.application",
+    "tests.fixtures.chat",
     "tests.fixtures.inbox",
     "tests.fixtures.outings",
     "tests.fixtures.region",

@@ -3,6 +3,7 @@
 export const MAX_NAME_LENGTH = 40;
 export const MAX_PHONE_LENGTH = 40;
 export const MAX_TITLE_LENGTH = 80;
+export const MAX_MESSAGE_LENGTH = 2000;
 export const MAX_PLACE_QUERY_LENGTH = 200;
 export const MIN_SHARE_MINUTES = 5;
 export const MAX_SHARE_MINUTES = 24 * 60;

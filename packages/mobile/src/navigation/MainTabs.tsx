@@ -4,12 +4,20 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import MapIcon from 'lucide-react-native/icons/map';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconGlyph } from '../components/common/Icon';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { usePalette } from '../context/AppearanceContext';
+import {
+  appendUnreadCount,
+  formatUnreadCount,
+} from '../helpers/chat/unreadCount';
+import { ChatsScreen } from '../screens/chat/ChatsScreen';
+import { selectTotalUnreadCount } from '../store/chat/chatSelectors';
+import { useAppSelector } from '../store/hooks';
 import { typography } from '../theme/tokens';
 import { MainTabBar } from './MainTabBar';
 import type { TabRouteParams } from './routeParams';
@@ -34,11 +42,13 @@ export function MainTabs(): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const unreadCount = useAppSelector(selectTotalUnreadCount);
   return (
     <Tabs.Navigator
       tabBar={props => <MainTabBar {...props} />}
       screenOptions={{
         headerShown: false,
+        tabBarBadgeStyle: { backgroundColor: palette.accentFill },
         tabBarInactiveTintColor: palette.secondaryText,
         tabBarLabelStyle: { fontSize: typography.detail.fontSize },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
@@ -48,6 +58,20 @@ export function MainTabs(): ReactElement {
         name="Home"
         component={HomeScreen}
         options={buildTabOptions(t('common.tabs.home'), MapIcon)}
+      />
+      <Tabs.Screen
+        name="Chats"
+        component={ChatsScreen}
+        options={{
+          ...buildTabOptions(t('common.tabs.chats'), MessageCircle),
+          tabBarAccessibilityLabel: appendUnreadCount(
+            t('common.tabs.chats'),
+            unreadCount,
+            t
+          ),
+          tabBarBadge:
+            unreadCount > 0 ? formatUnreadCount(unreadCount) : undefined,
+        }}
       />
     </Tabs.Navigator>
   );

@@ -5,6 +5,7 @@ import { ProfileSetupScreen } from '../screens/auth/ProfileSetupScreen';
 import { SignInCodeScreen } from '../screens/auth/SignInCodeScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
+import { ThreadScreen } from '../screens/chat/ThreadScreen';
 import { ContactsScreen } from '../screens/contacts/ContactsScreen';
 import { EnterCodeScreen } from '../screens/contacts/EnterCodeScreen';
 import { EditOutingScreen } from '../screens/outings/EditOutingScreen';
@@ -74,6 +75,11 @@ export function RootNavigator({ phase }: RootNavigatorProps): ReactElement {
             component={SosDeliveryCheckScreen}
           />
           <Stack.Screen name="TransitTrip" component={TransitTripScreen} />
+          <Stack.Screen
+            name="Thread"
+            component={ThreadScreen}
+            getId={({ params }) => params.conversationId}
+          />
         </>
       )}
     </Stack.Navigator>

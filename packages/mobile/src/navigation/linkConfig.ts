@@ -22,6 +22,7 @@ const LINK_CONFIG: LinkingOptions<RootRouteParams>['config'] = {
       },
     },
     TransitTrip: 'transit',
+    Thread: 'chats/:conversationId([\\w-]+)',
   },
 };
 

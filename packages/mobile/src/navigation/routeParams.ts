@@ -5,6 +5,7 @@ import type { OutingResponse } from '../services/api/generatedApi';
 
 export type TabRouteParams = {
   Home: undefined;
+  Chats: undefined;
 };
 
 export type RootRouteParams = {
@@ -22,6 +23,7 @@ export type RootRouteParams = {
   SosDeliveryCheck: undefined;
   Tabs: NavigatorScreenParams<TabRouteParams> | undefined;
   TransitTrip: undefined;
+  Thread: { conversationId: string };
   Welcome: undefined;
 };
 

@@ -2,6 +2,11 @@
 import { persistStore } from 'redux-persist';
 import type { Unsubscribe } from '../services/device/types';
 import { startBackgroundListeners } from './background/backgroundListeners';
+import { startChatCacheListeners } from './chat/chatCacheListeners';
+import { startMessageNotificationListeners } from './chat/messageNotifications';
+import { startOfflineThreadListeners } from './chat/offlineThreadListeners';
+import { startOutboxListeners } from './chat/outboxListeners';
+import { startTypingListeners } from './chat/typingListeners';
 import { startConnectionListeners } from './connection/connectionListeners';
 import { startLinkListeners } from './links/linkListeners';
 import { createListenerContext } from './listenerContext';
@@ -27,12 +32,16 @@ import type { AppStore, StoreServices } from './types';
 
 const LISTENER_MODULES = [
   startBackgroundListeners,
+  startChatCacheListeners,
   startConnectionListeners,
   startEstimateListeners,
   startFixUploadListeners,
   startLinkListeners,
   startLocationListeners,
+  startMessageNotificationListeners,
   startNotificationListeners,
+  startOfflineThreadListeners,
+  startOutboxListeners,
   startPermissionListeners,
   startPositionListeners,
   startQueryListeners,
@@ -46,6 +55,7 @@ const LISTENER_MODULES = [
   startTransitNotificationListeners,
   startTransitProgressListeners,
   startTransitReportListeners,
+  startTypingListeners,
 ];
 
 export function startListeners(

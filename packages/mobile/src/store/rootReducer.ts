@@ -3,6 +3,9 @@ import { combineReducers, type Reducer } from '@reduxjs/toolkit';
 import { persistReducer } from 'redux-persist';
 import { generatedApi } from '../services/api/generatedApi';
 import type { KeyValueStorage } from '../services/device/types';
+import { chatReducer } from './chat/chatSlice';
+import { offlineThreadsReducer } from './chat/offlineThreadsSlice';
+import { outboxReducer } from './chat/outboxSlice';
 import { connectionReducer } from './connection/connectionSlice';
 import { linksReducer } from './links/linksSlice';
 import { locationReducer } from './location/locationSlice';
@@ -45,6 +48,7 @@ export function createRootReducer(storage: KeyValueStorage) {
 
   return combineReducers({
     api: generatedApi.reducer,
+    chat: persistSlice('chat', clearOnSignOut(chatReducer), ['drafts']),
     connection: persistSlice('connection', connectionReducer, [
       'clockOffsetMs',
     ]),
@@ -54,6 +58,11 @@ export function createRootReducer(storage: KeyValueStorage) {
       'offlineQueries',
       clearOnSignOut(offlineQueriesReducer)
     ),
+    offlineThreads: persistSlice(
+      'offlineThreads',
+      clearOnSignOut(offlineThreadsReducer)
+    ),
+    outbox: persistSlice('outbox', clearOnSignOut(outboxReducer)),
     permissions: permissionsReducer,
     positions: clearOnSignOut(positionsReducer),
     preferences: persistSlice('preferences', preferencesReducer),

@@ -5,6 +5,7 @@ from datetime import datetime, timedelta
 from sqlmodel import Session
 
 from dev.seed.errands import seed_errands
+from dev.seed.messages import seed_messages
 from dev.seed.outings import seed_outing
 from dev.seed.people import MOTHER, seed_people
 from sawa.models.users import User
@@ -18,3 +19,4 @@ def seed_database(session: Session, now: datetime) -> None:
     seed_people(session, now - ACCOUNT_AGE)
     seed_outing(session, now)
     seed_errands(session, now)
+    seed_messages(session, now)

@@ -485,6 +485,38 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_circle_members_user_id"), "circle_members", ["user_id"], unique=False)
     op.create_table(
+        "conversations",
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("outing_id", sa.Uuid(), nullable=True),
+        sa.Column("circle_id", sa.Uuid(), nullable=True),
+        sa.Column("first_user_id", sa.Uuid(), nullable=True),
+        sa.Column("second_user_id", sa.Uuid(), nullable=True),
+        sa.Column("last_sent_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["circle_id"], ["circles.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(
+            ["first_user_id"],
+            ["users.id"],
+        ),
+        sa.ForeignKeyConstraint(["outing_id"], ["outings.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(
+            ["second_user_id"],
+            ["users.id"],
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_conversations_circle_id"), "conversations", ["circle_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_conversations_first_user_id"), "conversations", ["first_user_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_conversations_outing_id"), "conversations", ["outing_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_conversations_second_user_id"), "conversations", ["second_user_id"], unique=False
+    )
+    op.create_table(
         "errands",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("circle_id", sa.Uuid(), nullable=False),
@@ -663,6 +695,29 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("sent_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["conversation_id"], ["conversations.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("conversation_id", "sent_at"),
+    )
+    op.create_index(op.f("ix_messages_sender_id"), "messages", ["sender_id"], unique=False)
+    op.create_table(
+        "read_markers",
+        sa.Column("conversation_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("read_until", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["conversation_id"], ["conversations.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("conversation_id", "user_id"),
+    )
+    op.create_index(op.f("ix_read_markers_user_id"), "read_markers", ["user_id"], unique=False)
+    op.create_table(
         "sos_events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -703,6 +758,16 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_transit_trips_share_id"), "transit_trips", ["share_id"], unique=False)
     op.create_index(op.f("ix_transit_trips_user_id"), "transit_trips", ["user_id"], unique=False)
+    op.create_table(
+        "reactions",
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("emoji", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.ForeignKeyConstraint(["message_id"], ["messages.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("message_id", "user_id", "emoji"),
+    )
+    op.create_index(op.f("ix_reactions_user_id"), "reactions", ["user_id"], unique=False)
     op.create_table(
         "sos_recipients",
         sa.Column("sos_id", sa.Uuid(), nullable=False),

@@ -2,13 +2,10 @@
 // because iOS cannot present one while another is closing. Its content is rendered
 // outside the navigator, so it takes navigation and permission requests as props.
 import { Portal } from '@gorhom/portal';
-import { NavigationContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { use, useEffect, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  BackHandler,
-  Keyboard,
   KeyboardAvoidingView,
   Pressable,
   ScrollView,
@@ -21,7 +18,7 @@ import { defineStyles, useThemedStyles } from '../../context/AppearanceContext';
 import { radii, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { SheetRegistrationContext } from './SheetHost';
+import { useModalLayer } from './useModalLayer';
 
 interface ModalSheetProps {
   title: string;
@@ -41,30 +38,7 @@ export function ModalSheet({
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const registerSheet = use(SheetRegistrationContext);
-  const navigation = use(NavigationContext);
-
-  useEffect(() => {
-    Keyboard.dismiss();
-    return registerSheet?.();
-  }, [registerSheet]);
-
-  // A notification can open another screen underneath.
-  useEffect(
-    () => navigation?.addListener('blur', onClose),
-    [navigation, onClose]
-  );
-
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        onClose();
-        return true;
-      }
-    );
-    return () => subscription.remove();
-  }, [onClose]);
+  useModalLayer(onClose);
 
   return (
     <Portal>

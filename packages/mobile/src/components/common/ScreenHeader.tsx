@@ -10,6 +10,7 @@ import { IconButton } from './IconButton';
 export interface ScreenHeaderProps {
   title?: string;
   subtitle?: string;
+  avatar?: ReactNode;
   actions?: ReactNode;
   /** Absent on a tab. */
   onBack?(): void;
@@ -18,6 +19,7 @@ export interface ScreenHeaderProps {
 export function ScreenHeader({
   title,
   subtitle,
+  avatar,
   actions,
   onBack,
 }: ScreenHeaderProps): ReactElement {
@@ -32,9 +34,14 @@ export function ScreenHeader({
           onPress={onBack}
         />
       )}
+      {avatar ? <View style={styles.avatar}>{avatar}</View> : null}
       <View style={styles.titles}>
         {title !== undefined && (
-          <AppText role="heading" variant="screenTitle" numberOfLines={2}>
+          <AppText
+            role="heading"
+            variant={avatar ? 'sheetTitle' : 'screenTitle'}
+            numberOfLines={avatar ? 1 : 2}
+          >
             {title}
           </AppText>
         )}
@@ -58,5 +65,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
   },
   withoutBackButton: { paddingStart: spacing.gutter },
+  avatar: { marginEnd: spacing.xs },
   titles: { flex: 1 },
 });

@@ -10,6 +10,7 @@ import {
   type ContactListResponse,
   type UserSummary,
 } from '../../services/api/generatedApi';
+import { DirectChatButton } from '../chat/DirectChatButton';
 import { Avatar } from '../common/Avatar';
 import { Button } from '../common/Button';
 import { ErrorNotice } from '../common/ErrorNotice';
@@ -48,6 +49,7 @@ export function ContactRow({ user, state }: ContactRowProps): ReactElement {
             onPress={() => acceptContact(user.id)}
           />
         )}
+        {state === 'accepted' && <DirectChatButton user={user} />}
         <IconButton
           icon={Ellipsis}
           label={t('common.optionsFor', { name })}

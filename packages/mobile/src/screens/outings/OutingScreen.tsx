@@ -2,6 +2,7 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OutingChatButton } from '../../components/chat/OutingChatButton';
 import { EmptyState } from '../../components/common/EmptyState';
 import { QueryState } from '../../components/common/QueryState';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
@@ -99,6 +100,9 @@ export function OutingScreen({
           }
           onBack={navigation.goBack}
         />
+      }
+      floatingActions={
+        ownStatus !== 'declined' && <OutingChatButton outing={outing} />
       }
       footer={
         isOpen &&

@@ -2,6 +2,7 @@
 import { buildLink } from '../../config/links';
 import type { NotificationContent } from '../../services/api/generatedApi';
 import type { LocalNotification } from '../../services/device/notificationTypes';
+import { describeMessageNotification } from '../chat/messageNotifications';
 import { selectTranslator } from '../preferences/preferenceSelectors';
 import { describeSosNotification } from '../sos/describeSosNotification';
 import type { RootState } from '../types';
@@ -70,6 +71,8 @@ export function describeNotification(
             ? { name: 'takeErrand', resourceId: content.errandId }
             : undefined,
       };
+    case 'message_received':
+      return describeMessageNotification(content, state);
     case 'outing_changed':
     case 'outing_ended':
     case 'outing_invitation':

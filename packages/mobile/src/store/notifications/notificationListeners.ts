@@ -17,8 +17,8 @@ import { presentNotification } from './presentNotification';
 export function startNotificationListeners(context: ListenerContext): void {
   const { addCleanup, device, dispatch, getState, push } = context;
   const { localNotifications } = device;
-  /** The server resends a notification whose confirmation was lost. */
-  const presentedIds = new Set<string>();
+  /** Local ids by the server's id. The server resends a notification whose confirmation was lost. */
+  const presentedIds = new Map<string, string>();
   /** A removal must not overtake the display of the same notification. */
   const enqueue = createSerialQueue();
   let unregister: Unsubscribe | undefined;
@@ -38,7 +38,7 @@ export function startNotificationListeners(context: ListenerContext): void {
         // Left unconfirmed, it is emailed and delivered again on reconnection.
         return;
       }
-      presentedIds.add(id);
+      presentedIds.set(id, notification.id);
     }
     dispatch(
       generatedApi.endpoints.confirmNotifications.initiate(
@@ -84,8 +84,12 @@ export function startNotificationListeners(context: ListenerContext): void {
       unregister = token === null ? undefined : push.register();
     }
   );
-  context.onServerEvent('notification.withdrawn', event =>
-    enqueue(() => localNotifications.cancelNotification(event.notificationId))
+  context.onServerEvent('notification.withdrawn', ({ notificationId }) =>
+    enqueue(() =>
+      localNotifications.cancelNotification(
+        presentedIds.get(notificationId) ?? notificationId
+      )
+    )
   );
   context.onAction(signedOut.match, () => {
     hideBanner();

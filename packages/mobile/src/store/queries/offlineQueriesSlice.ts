@@ -6,6 +6,7 @@ export const OFFLINE_QUERY_NAMES = [
   'getSettings',
   'listCircles',
   'listContacts',
+  'listConversations',
   'listOutings',
   'listOwnShares',
 ] as const;

@@ -1,6 +1,7 @@
 """Database tables. Importing this package registers all of them with SQLModel's metadata."""
 
 from sawa.models import approvals as approvals
+from sawa.models import chat as chat
 from sawa.models import circles as circles
 from sawa.models import contacts as contacts
 from sawa.models import errands as errands

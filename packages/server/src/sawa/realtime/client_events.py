@@ -10,6 +10,7 @@ from sawa.realtime.gateway import Gateway
 from sawa.schemas.errors import build_invalid_input_error
 from sawa.schemas.events import ClientEvent, PingEvent, PongEvent
 from sawa.schemas.shares import PositionUpdateEvent
+from sawa.services.chat.client_events import apply_chat_event
 
 MAX_FRAME_LENGTH = 32_768
 
@@ -46,3 +47,5 @@ async def handle_client_event(gateway: Gateway, connection: Connection, event: C
             raise AccountPendingError
         case PositionUpdateEvent():
             gateway.position_batcher.add_fix(connection.claims.session_id, event)
+        case _:
+            await gateway.call_service(apply_chat_event, connection.claims, event, now)

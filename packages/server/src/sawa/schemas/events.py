@@ -7,6 +7,16 @@ from uuid import UUID
 from pydantic import Field
 
 from sawa.schemas.base import ApiModel
+from sawa.schemas.chat import (
+    ClientTypingEvent,
+    ConversationReadEvent,
+    MessageEvent,
+    MessageSendEvent,
+    ReactionChangeEvent,
+    ReactionEvent,
+    ReadEvent,
+    TypingEvent,
+)
 from sawa.schemas.errors import ErrorBody
 from sawa.schemas.notifications import NotificationResponse
 from sawa.schemas.resources import ResourceName
@@ -55,21 +65,30 @@ class RefusalEvent(ApiModel):
 
 
 type ClientEvent = Annotated[
-    PingEvent | PositionUpdateEvent,
+    ClientTypingEvent
+    | ConversationReadEvent
+    | MessageSendEvent
+    | PingEvent
+    | PositionUpdateEvent
+    | ReactionChangeEvent,
     Field(discriminator="type"),
 ]
 
 type ServerEvent = Annotated[
     EtaEvent
+    | MessageEvent
     | NotificationEvent
     | NotificationWithdrawnEvent
     | PongEvent
     | PositionEvent
+    | ReactionEvent
+    | ReadEvent
     | ReadyEvent
     | RefusalEvent
     | ResourceChangedEvent
     | RoadReportEvent
     | SosAcknowledgementEvent
-    | SosChangedEvent,
+    | SosChangedEvent
+    | TypingEvent,
     Field(discriminator="type"),
 ]

@@ -7,6 +7,7 @@ from uuid import UUID
 from pydantic import Field
 
 from sawa.schemas.base import ApiModel
+from sawa.schemas.chat import MessageNotification
 from sawa.schemas.circles import ApprovalRequestedNotification, CircleJoinedNotification
 from sawa.schemas.contacts import ContactAcceptedNotification, ContactRequestedNotification
 from sawa.schemas.errands import ErrandNotification
@@ -28,6 +29,7 @@ type NotificationContent = Annotated[
     | ContactAcceptedNotification
     | ContactRequestedNotification
     | ErrandNotification
+    | MessageNotification
     | OutingNotification
     | SosDeliveryCheckNotification
     | SosEndedNotification

@@ -11,6 +11,7 @@ from sawa.models.approvals import Approval
 from sawa.models.contacts import Contact, ContactState
 from sawa.models.outings import Outing
 from sawa.schemas.contacts import BlockRequest
+from sawa.schemas.resources import ResourceName
 from sawa.services.approvals.requests import delete_approvals
 from sawa.services.circles.access import find_circle_ids
 from sawa.services.circles.removal import end_membership
@@ -49,7 +50,7 @@ def block_user(
     )
     cancel_withheld_invitations(session, user_id, other_id)
     withdraw_notifications_between(session, user_id, [other_id])
-    publish_change(session, [user_id, other_id], *SHARE_RESOURCES)
+    publish_change(session, [user_id, other_id], *SHARE_RESOURCES, ResourceName.MESSAGES)
 
 
 def unblock_user(session: Session, user_id: UUID, other_id: UUID) -> None:
@@ -57,4 +58,10 @@ def unblock_user(session: Session, user_id: UUID, other_id: UUID) -> None:
         delete(Contact).filter_by(owner_id=user_id, contact_id=other_id, state=ContactState.BLOCKED)
     )
     if result.rowcount:
-        publish_change(session, [user_id, other_id], *CONTACT_RESOURCES, *SHARE_RESOURCES)
+        publish_change(
+            session,
+            [user_id, other_id],
+            *CONTACT_RESOURCES,
+            *SHARE_RESOURCES,
+            ResourceName.MESSAGES,
+        )

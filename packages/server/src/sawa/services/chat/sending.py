@@ -1,0 +1,80 @@
+"""Stores a message exactly once and delivers it to the conversation's members."""
+
+from datetime import datetime, timedelta
+
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import Session, col, func
+
+from sawa.errors.base import ConflictError
+from sawa.models.chat import Conversation, ConversationType, Message
+from sawa.models.users import User
+from sawa.schemas.chat import MessageEvent, MessageResponse, MessageSendEvent
+from sawa.services.chat.membership import Membership, require_send_permission
+from sawa.services.chat.notifications import notify_members
+from sawa.services.events import publish_event
+
+# The resolution of JavaScript dates, by which the app orders messages.
+MIN_MESSAGE_INTERVAL = timedelta(milliseconds=1)
+
+
+def build_conversation_row(membership: Membership, now: datetime) -> Conversation:
+    conversation = Conversation(id=membership.conversation_id, last_sent_at=now)
+    match membership.type:
+        case ConversationType.OUTING:
+            conversation.outing_id = membership.ref_id
+        case ConversationType.CIRCLE:
+            conversation.circle_id = membership.ref_id
+        case ConversationType.DIRECT:
+            conversation.first_user_id, conversation.second_user_id = sorted(membership.join_times)
+    return conversation
+
+
+def reserve_send_time(session: Session, membership: Membership, now: datetime) -> datetime:
+    """Return a time after that of the conversation's last message, even if `now` is earlier.
+
+    The row stays locked until the commit, so messages are delivered in the order of their times.
+    """
+    next_time = func.greatest(now, col(Conversation.last_sent_at) + MIN_MESSAGE_INTERVAL)
+    statement = (
+        insert(Conversation)
+        .values(build_conversation_row(membership, now).model_dump())
+        .on_conflict_do_update(index_elements=["id"], set_={"last_sent_at": next_time})
+        .returning(col(Conversation.last_sent_at))
+    )
+    return session.scalars(statement).one()
+
+
+def build_message_event(message: Message) -> MessageEvent:
+    return MessageEvent(message=MessageResponse(**message.model_dump(), reactions={}))
+
+
+def confirm_replay(session: Session, sender: User, event: MessageSendEvent) -> None:
+    message = session.get_one(Message, event.id)
+    if (message.sender_id, message.conversation_id) != (sender.id, event.conversation_id):
+        raise ConflictError(f"id {event.id} is in use")
+    publish_event(session, [sender.id], build_message_event(message))
+
+
+def send_message(session: Session, sender: User, event: MessageSendEvent, now: datetime) -> None:
+    # Checked first: a stored message is confirmed even if its sender has since lost access.
+    if session.get(Message, event.id):
+        confirm_replay(session, sender, event)
+        return
+
+    membership = require_send_permission(session, sender.id, event.conversation_id)
+    message = Message(
+        id=event.id,
+        conversation_id=event.conversation_id,
+        sender_id=sender.id,
+        text=event.text,
+        sent_at=reserve_send_time(session, membership, now),
+    )
+    statement = insert(Message).values(message.model_dump()).on_conflict_do_nothing()
+    if session.scalar(statement.returning(col(Message.id))) is None:
+        # A concurrent transaction stored the same id.
+        confirm_replay(session, sender, event)
+        return
+
+    recipient_ids = membership.get_recipient_ids(message.sent_at)
+    publish_event(session, recipient_ids, build_message_event(message))
+    notify_members(session, membership, sender, message)
