@@ -53,3 +53,17 @@ export function buildOuting(
     ...overrides,
   };
 }
+
+/** On the way and sharing, with a fresh estimate of 10 minutes. */
+export function buildSharingParticipant(
+  overrides: Partial<ParticipantResponse> = {}
+): ParticipantResponse {
+  return buildParticipant({
+    status: 'on_the_way',
+    sharingStatus: 'live',
+    shareEndsAt: buildTimestamp(15),
+    etaSeconds: 600,
+    etaUpdatedAt: buildTimestamp(),
+    ...overrides,
+  });
+}

@@ -3,9 +3,11 @@
 import type {
   OwnShareResponse,
   PositionResponse,
+  TripSummary,
   VisibleShareResponse,
 } from '../../src/services/api/generatedApi';
 import { DEFAULT_POINT } from './locations';
+import { buildOuting } from './outings';
 import { buildTimestamp } from './timestamps';
 import { OTHER_USER } from './users';
 
@@ -56,4 +58,29 @@ export function buildVisibleShare(
     position: buildPosition(),
     ...overrides,
   };
+}
+
+export function buildTripSummary(
+  overrides: Partial<TripSummary> = {}
+): TripSummary {
+  const { id, title, destName, destLat, destLng } = buildOuting();
+  return {
+    outingId: id,
+    title,
+    destName,
+    destLat,
+    destLng,
+    travelMode: 'drive',
+    etaSeconds: null,
+    etaUpdatedAt: null,
+    ...overrides,
+  };
+}
+
+/** The signed-in user's share for the default outing. */
+export function buildOwnTripShare(
+  overrides: Partial<OwnShareResponse> = {}
+): OwnShareResponse {
+  const trip = buildTripSummary();
+  return buildOwnShare({ outingId: trip.outingId, trip, ...overrides });
 }

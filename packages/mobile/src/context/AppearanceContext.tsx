@@ -8,6 +8,7 @@ import {
 } from 'react';
 import {
   StatusBar,
+  StyleSheet,
   useColorScheme,
   type ImageStyle,
   type TextStyle,
@@ -56,7 +57,9 @@ export function defineStyles<const Styles extends NamedStyles>(
   return factory;
 }
 
-export function useThemedStyles<Styles>(factory: StyleFactory<Styles>): Styles {
+export function useThemedStyles<Styles extends NamedStyles>(
+  factory: StyleFactory<Styles>
+): Styles {
   const palette = usePalette();
-  return useMemo(() => factory(palette), [factory, palette]);
+  return useMemo(() => StyleSheet.create(factory(palette)), [factory, palette]);
 }

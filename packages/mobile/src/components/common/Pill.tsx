@@ -54,11 +54,12 @@ export function Pill({
 const createStyles = defineStyles(palette => ({
   pill: {
     minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     borderWidth: 1,
     borderColor: palette.border,
     borderRadius: radii.pill,

@@ -9,7 +9,11 @@ export function hasRightToLeftText(text: string): boolean {
   return RIGHT_TO_LEFT_CHARACTER.test(text);
 }
 
+/** A phrase that already isolates its parts is kept: they would hide its direction. */
 export function isolateText(text: string): string {
+  if (text.includes(POP_DIRECTIONAL_ISOLATE)) {
+    return text;
+  }
   return FIRST_STRONG_ISOLATE + text + POP_DIRECTIONAL_ISOLATE;
 }
 

@@ -1,0 +1,18 @@
+// The translator and formatters that pure wording functions take.
+import type { Locale } from '../../src/config/locales';
+import { createFormatters } from '../../src/helpers/formatting/formatters';
+import type { WordingContext } from '../../src/helpers/outings/progressText';
+import { i18n } from '../../src/i18n';
+import type { Units } from '../../src/services/api/generatedApi';
+
+export function buildWordingContext(
+  locale: Locale = 'en',
+  units: Units = 'km'
+): WordingContext {
+  const t = i18n.getFixedT(locale);
+  return {
+    t,
+    formatters: createFormatters({ t, locale, units, uses24HourClock: true }),
+    nowMs: Date.now(),
+  };
+}
