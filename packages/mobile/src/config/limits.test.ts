@@ -6,6 +6,10 @@ test.each([
   ['MAX_PHONE_LENGTH', 'ProfileUpdateRequest', 'phone', 'maxLength'],
   ['MAX_TITLE_LENGTH', 'OutingDetails', 'title', 'maxLength'],
   ['MAX_PLACE_QUERY_LENGTH', 'PlaceSearchRequest', 'query', 'maxLength'],
+  ['MAX_ERRAND_TEXT_LENGTH', 'ErrandCreateRequest', 'text', 'maxLength'],
+  ['MAX_ERRAND_ITEM_COUNT', 'ErrandCreateRequest', 'items', 'maxItems'],
+  ['MAX_ERRAND_ITEM_LENGTH', 'ErrandCreateRequest', 'items', 'items.maxLength'],
+  ['MAX_CHILD_AGE_YEARS', 'ChildCodeRequest', 'birthYear', 'x-maxAgeYears'],
   ['MIN_SHARE_MINUTES', 'TripStartRequest', 'customMinutes', 'minimum'],
   ['MAX_SHARE_MINUTES', 'TripStartRequest', 'customMinutes', 'maximum'],
 ])(
@@ -14,8 +18,9 @@ test.each([
     const property =
       openApi.components.schemas[schemaName].properties[propertyName];
 
-    expect(limits[constantName]).toBe(
-      (property.anyOf?.[0] ?? property)[keyword]
+    expect(property.anyOf?.[0] ?? property).toHaveProperty(
+      keyword,
+      limits[constantName]
     );
   }
 );

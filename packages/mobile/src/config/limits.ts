@@ -7,3 +7,7 @@ export const MAX_MESSAGE_LENGTH = 2000;
 export const MAX_PLACE_QUERY_LENGTH = 200;
 export const MIN_SHARE_MINUTES = 5;
 export const MAX_SHARE_MINUTES = 24 * 60;
+export const MAX_ERRAND_TEXT_LENGTH = 200;
+export const MAX_ERRAND_ITEM_LENGTH = 80;
+export const MAX_ERRAND_ITEM_COUNT = 50;
+export const MAX_CHILD_AGE_YEARS = 18;

@@ -1,13 +1,19 @@
 // The stack of screens. Each phase of the session has its own set.
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { ApprovalsScreen } from '../screens/approvals/ApprovalsScreen';
+import { ChildSignInScreen } from '../screens/auth/ChildSignInScreen';
+import { PendingApprovalScreen } from '../screens/auth/PendingApprovalScreen';
 import { ProfileSetupScreen } from '../screens/auth/ProfileSetupScreen';
 import { SignInCodeScreen } from '../screens/auth/SignInCodeScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import { ThreadScreen } from '../screens/chat/ThreadScreen';
+import { AddChildScreen } from '../screens/children/AddChildScreen';
+import { ChildCodeScreen } from '../screens/children/ChildCodeScreen';
 import { ContactsScreen } from '../screens/contacts/ContactsScreen';
 import { EnterCodeScreen } from '../screens/contacts/EnterCodeScreen';
+import { NewErrandScreen } from '../screens/errands/NewErrandScreen';
 import { EditOutingScreen } from '../screens/outings/EditOutingScreen';
 import { NewOutingScreen } from '../screens/outings/NewOutingScreen';
 import { OutingScreen } from '../screens/outings/OutingScreen';
@@ -34,10 +40,17 @@ export function RootNavigator({ phase }: RootNavigatorProps): ReactElement {
           <Stack.Screen name="Welcome" component={WelcomeScreen} />
           <Stack.Screen name="SignIn" component={SignInScreen} />
           <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
+          <Stack.Screen name="ChildSignIn" component={ChildSignInScreen} />
         </>
       )}
       {phase === 'profileSetup' && (
         <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+      )}
+      {phase === 'pendingApproval' && (
+        <Stack.Screen
+          name="PendingApproval"
+          component={PendingApprovalScreen}
+        />
       )}
       {phase === 'active' && (
         <>
@@ -46,6 +59,9 @@ export function RootNavigator({ phase }: RootNavigatorProps): ReactElement {
             name="AccountSettings"
             component={AccountSettingsScreen}
           />
+          <Stack.Screen name="AddChild" component={AddChildScreen} />
+          <Stack.Screen name="Approvals" component={ApprovalsScreen} />
+          <Stack.Screen name="ChildCode" component={ChildCodeScreen} />
           <Stack.Screen name="Contacts" component={ContactsScreen} />
           <Stack.Screen name="EditOuting" component={EditOutingScreen} />
           <Stack.Screen
@@ -53,6 +69,7 @@ export function RootNavigator({ phase }: RootNavigatorProps): ReactElement {
             component={EnterCodeScreen}
             getId={({ params }) => params?.code}
           />
+          <Stack.Screen name="NewErrand" component={NewErrandScreen} />
           <Stack.Screen name="NewOuting" component={NewOutingScreen} />
           <Stack.Screen
             name="Outing"

@@ -10,6 +10,7 @@ import type { RootRouteParams } from './routeParams';
 
 const LINK_CONFIG: LinkingOptions<RootRouteParams>['config'] = {
   screens: {
+    Approvals: 'approvals',
     Contacts: 'contacts',
     EnterCode: 'invite/:code',
     Outing: 'outings/:outingId',
@@ -18,6 +19,8 @@ const LINK_CONFIG: LinkingOptions<RootRouteParams>['config'] = {
     SosDeliveryCheck: 'sos-delivery-check',
     Tabs: {
       screens: {
+        Errands: 'errands',
+        Family: 'family/:circleId?',
         Home: { path: 'home', alias: ['shares'] },
       },
     },

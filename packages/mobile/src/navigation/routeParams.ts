@@ -1,20 +1,35 @@
 // Every screen and its parameters.
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { OutingResponse } from '../services/api/generatedApi';
+import type {
+  JoinCodeResponse,
+  OutingResponse,
+} from '../services/api/generatedApi';
 
 export type TabRouteParams = {
+  Errands: undefined;
+  Family: { circleId?: string } | undefined;
   Home: undefined;
   Chats: undefined;
 };
 
 export type RootRouteParams = {
   AccountSettings: undefined;
+  AddChild: { circleId: string };
+  Approvals: undefined;
+  ChildCode: {
+    childName: string;
+    joinCode: JoinCodeResponse;
+    approvalKind: 'child_account' | 'child_device';
+  };
+  ChildSignIn: undefined;
   Contacts: undefined;
   EditOuting: { outing: OutingResponse };
   EnterCode: { code?: string } | undefined;
+  NewErrand: undefined;
   NewOuting: undefined;
   Outing: { outingId: string };
+  PendingApproval: undefined;
   ProfileSetup: undefined;
   SignIn: undefined;
   SignInCode: { email: string; challengeId: string };

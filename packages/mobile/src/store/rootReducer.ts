@@ -6,6 +6,7 @@ import type { KeyValueStorage } from '../services/device/types';
 import { chatReducer } from './chat/chatSlice';
 import { offlineThreadsReducer } from './chat/offlineThreadsSlice';
 import { outboxReducer } from './chat/outboxSlice';
+import { circlesReducer } from './circles/circlesSlice';
 import { connectionReducer } from './connection/connectionSlice';
 import { linksReducer } from './links/linksSlice';
 import { locationReducer } from './location/locationSlice';
@@ -49,6 +50,7 @@ export function createRootReducer(storage: KeyValueStorage) {
   return combineReducers({
     api: generatedApi.reducer,
     chat: persistSlice('chat', clearOnSignOut(chatReducer), ['drafts']),
+    circles: persistSlice('circles', clearOnSignOut(circlesReducer)),
     connection: persistSlice('connection', connectionReducer, [
       'clockOffsetMs',
     ]),

@@ -95,6 +95,16 @@ def test_promoted_adult_receives_approvals(as_user, family, applicant):
     assert len(as_user(family.adult).get("/approvals").json()) == 1
 
 
+def test_join_request_is_withdrawn_from_removed_parent(client, session, as_user, family, outsider):
+    member_path = build_member_path(family.circle, family.adult)
+    as_user(family.parent).post(f"{member_path}/promote")
+    as_user(outsider).redeem_invite_code(as_user(family.parent).issue_invite_code(family.circle))
+
+    as_user(family.parent).delete(member_path)
+
+    assert drain_notifications(client, session, family.adult) == []
+
+
 def test_adult_cannot_promote_self(as_user, family):
     response = as_user(family.adult).post(
         f"{build_member_path(family.circle, family.adult)}/promote"

@@ -1,5 +1,5 @@
 // Tracks a user's action of several steps: whether it is running, and how it failed.
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useDevice } from '../../context/DeviceContext';
 import { isApiError } from '../../services/api/apiError';
 
@@ -8,6 +8,7 @@ export interface AsyncAction<Args extends unknown[] = []> {
   run(...args: Args): Promise<void>;
   isRunning: boolean;
   error: unknown;
+  clearError(): void;
 }
 
 export function useAsyncAction<Args extends unknown[]>(
@@ -17,6 +18,7 @@ export function useAsyncAction<Args extends unknown[]>(
   const isRunningRef = useRef(false);
   const [isRunning, setIsRunning] = useState(false);
   const [error, setError] = useState<unknown>();
+  const clearError = useCallback(() => setError(undefined), []);
 
   async function run(...args: Args): Promise<void> {
     if (isRunningRef.current) {
@@ -24,7 +26,7 @@ export function useAsyncAction<Args extends unknown[]>(
     }
     isRunningRef.current = true;
     setIsRunning(true);
-    setError(undefined);
+    clearError();
     try {
       await action(...args);
     } catch (actionError) {
@@ -38,5 +40,5 @@ export function useAsyncAction<Args extends unknown[]>(
     }
   }
 
-  return { run, isRunning, error };
+  return { run, isRunning, error, clearError };
 }

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 import { MAX_NAME_LENGTH } from '../../config/limits';
 import { useDevice } from '../../context/DeviceContext';
-import { countCharacters } from '../../helpers/text';
+import { buildRequiredTextSchema } from '../../helpers/fieldSchemas';
 import {
   useDeletePhotoMutation,
   useUpdateProfileMutation,
@@ -35,13 +35,11 @@ export function useProfileForm(onSaved?: () => void): ProfileForm {
   const [photo, setPhoto] = useState<PickedPhoto | null>();
 
   const schema = object({
-    displayName: string()
-      .trim()
-      .required(t('auth.nameRequired'))
-      .test({
-        message: t('common.tooLong', { maxLength: MAX_NAME_LENGTH }),
-        test: name => countCharacters(name) <= MAX_NAME_LENGTH,
-      }),
+    displayName: buildRequiredTextSchema(
+      MAX_NAME_LENGTH,
+      t('auth.nameRequired'),
+      t
+    ),
     phone: string().trim().defined(),
   });
   const { control, formState, handleSubmit } = useForm({

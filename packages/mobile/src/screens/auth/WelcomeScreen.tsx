@@ -18,10 +18,17 @@ export function WelcomeScreen({
   return (
     <ScreenLayout
       footer={
-        <Button
-          label={t('auth.signIn')}
-          onPress={() => navigation.navigate('SignIn')}
-        />
+        <>
+          <Button
+            label={t('auth.signIn')}
+            onPress={() => navigation.navigate('SignIn')}
+          />
+          <Button
+            label={t('auth.child.signIn')}
+            variant="plain"
+            onPress={() => navigation.navigate('ChildSignIn')}
+          />
+        </>
       }
     >
       <View style={styles.introduction}>

@@ -14,6 +14,17 @@ export function selectCircles(state: RootState): CircleResponse[] {
   return selectCirclesQuery(state).data ?? NO_CIRCLES;
 }
 
+/** The circle that the Family tab shows. */
+export function selectCurrentCircle(
+  state: RootState
+): CircleResponse | undefined {
+  const circles = selectCircles(state);
+  return (
+    circles.find(({ id }) => id === state.circles.selectedCircleId) ??
+    circles[0]
+  );
+}
+
 /** The other members of all the user's circles, each once. */
 export const selectCirclePeers = createSelector(
   [selectCircles, selectUserId],

@@ -7,6 +7,7 @@ export const OFFLINE_QUERY_NAMES = [
   'listCircles',
   'listContacts',
   'listConversations',
+  'listErrands',
   'listOutings',
   'listOwnShares',
 ] as const;

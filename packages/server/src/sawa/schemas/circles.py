@@ -4,10 +4,14 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
+from pydantic import Field
+
 from sawa.models.approvals import ApprovalKind
 from sawa.models.circles import CircleRole
 from sawa.schemas.base import ApiModel
 from sawa.schemas.users import DisplayName, UserSummary
+
+MAX_CHILD_AGE_YEARS = 18
 
 
 class CircleUpdateRequest(ApiModel):
@@ -41,7 +45,8 @@ class ChildCodeRequest(ApiModel):
     id: UUID
     circle_id: UUID
     child_name: DisplayName
-    birth_year: int
+    # The valid range moves with the clock, so the service checks it.
+    birth_year: int = Field(json_schema_extra={"x-maxAgeYears": MAX_CHILD_AGE_YEARS})
 
 
 class ChildReassignmentRequest(ApiModel):

@@ -12,7 +12,7 @@ from sawa.helpers.codes import compute_join_code_digest, derive_join_code
 from sawa.models.approvals import Approval, ApprovalKind
 from sawa.models.join_codes import ChildInvite
 from sawa.models.users import User, UserRole, UserStatus
-from sawa.schemas.circles import ChildCodeRequest
+from sawa.schemas.circles import MAX_CHILD_AGE_YEARS, ChildCodeRequest
 from sawa.schemas.contacts import JoinCodeResponse
 from sawa.schemas.sign_in import ChildSignInRequest, SignInResponse
 from sawa.services.approvals.requests import request_approval
@@ -27,7 +27,6 @@ from sawa.services.shares.lock import acquire_sharing_lock
 from sawa.services.sign_in import build_sign_in_response
 
 CHILD_CODE_LIFETIME = timedelta(hours=24)
-MAX_CHILD_AGE_YEARS = 18
 CLIENT_ATTEMPT_LIMIT = RateLimit("child_code_attempts", 10, timedelta(minutes=15))
 
 

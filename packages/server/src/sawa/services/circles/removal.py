@@ -15,7 +15,7 @@ from sawa.models.users import User, UserRole
 from sawa.services.circles.access import find_member_ids, require_parent
 from sawa.services.circles.membership import publish_circle_change
 from sawa.services.errands.cleanup import detach_former_member
-from sawa.services.notifications import withdraw_notifications_between
+from sawa.services.notifications import withdraw_notifications, withdraw_notifications_between
 from sawa.services.outings.child_consent import find_missing_consents
 from sawa.services.outings.participation import leave_outing
 from sawa.services.relationships import find_circle_peer_ids
@@ -67,6 +67,11 @@ def separate_from_children(
             leave_outing(session, leaver_id, outing.id, now)
 
 
+def withdraw_approval_notifications(session: Session, circle_id: UUID, user_id: UUID) -> None:
+    for approval_id in session.exec(select(Approval.id).filter_by(circle_id=circle_id)).all():
+        withdraw_notifications(session, "approval_requested", approval_id, [user_id])
+
+
 def transfer_or_delete_circle(session: Session, circle: Circle) -> None:
     """Pass `circle` to its longest-standing parent, or adult, who becomes a parent."""
     successor = session.exec(
@@ -98,6 +103,7 @@ def end_membership(session: Session, circle_id: UUID, user_id: UUID, now: dateti
     separate_audiences(session, user_id, former_peer_ids, now)
     separate_from_children(session, user_id, former_peer_ids, now)
     withdraw_notifications_between(session, user_id, former_peer_ids)
+    withdraw_approval_notifications(session, circle_id, user_id)
     detach_former_member(session, user_id)
     circle = session.get_one(Circle, circle_id)
     if circle.owner_id == user_id:

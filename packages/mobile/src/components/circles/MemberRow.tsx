@@ -1,0 +1,121 @@
+// Another member of a circle, with Call and Message. For an adult, the name opens a menu.
+
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Phone from 'lucide-react-native/icons/phone';
+import PhoneOff from 'lucide-react-native/icons/phone-off';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getDisplayName } from '../../helpers/users';
+import { useDialer } from '../../hooks/common/useDialer';
+import { useSession } from '../../hooks/session/useSession';
+import type {
+  CircleMemberResponse,
+  CircleResponse,
+  VisibleShareResponse,
+} from '../../services/api/generatedApi';
+import { showBanner } from '../../services/banners';
+import { sizes, spacing } from '../../theme/tokens';
+import { DirectChatButton } from '../chat/DirectChatButton';
+import { AppText } from '../common/AppText';
+import { Avatar } from '../common/Avatar';
+import { Icon } from '../common/Icon';
+import { IconButton } from '../common/IconButton';
+import { Touchable } from '../common/Touchable';
+import { MemberActionSheet } from './MemberActionSheet';
+import { MemberShareStatus } from './MemberShareStatus';
+
+interface MemberRowProps {
+  circle: CircleResponse;
+  member: CircleMemberResponse;
+  share?: VisibleShareResponse;
+}
+
+export function MemberRow({
+  circle,
+  member,
+  share,
+}: MemberRowProps): ReactElement {
+  const { user, role } = member;
+  const { t } = useTranslation();
+  const openDialer = useDialer();
+  const hasMenu = useSession().profile.role === 'adult';
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const name = getDisplayName(user, t);
+
+  function handleCall(): void {
+    if (user.phone === null) {
+      showBanner({ title: t('circles.noPhone', { name }) });
+    } else {
+      openDialer(user.phone);
+    }
+  }
+
+  const summary = (
+    <>
+      <Avatar user={user} />
+      <View style={styles.texts}>
+        <View style={styles.nameLine}>
+          <AppText numberOfLines={1} style={styles.name}>
+            {name}
+          </AppText>
+          {hasMenu && (
+            <Icon glyph={ChevronDown} color="outline" size={sizes.smallIcon} />
+          )}
+        </View>
+        {share ? (
+          <MemberShareStatus share={share} />
+        ) : (
+          <AppText variant="secondary">{t(`circles.roles.${role}`)}</AppText>
+        )}
+      </View>
+    </>
+  );
+
+  return (
+    <View style={styles.row}>
+      {hasMenu ? (
+        <Touchable
+          accessibilityHint={t('common.moreOptions')}
+          onPress={() => setIsMenuOpen(true)}
+          style={styles.summary}
+        >
+          {summary}
+        </Touchable>
+      ) : (
+        <View accessible style={styles.summary}>
+          {summary}
+        </View>
+      )}
+      <IconButton
+        icon={user.phone === null ? PhoneOff : Phone}
+        label={t('common.callUser', { name })}
+        variant="tinted"
+        onPress={handleCall}
+      />
+      <DirectChatButton user={user} />
+      {isMenuOpen && (
+        <MemberActionSheet
+          circle={circle}
+          member={member}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  texts: { flex: 1 },
+  nameLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  name: { flexShrink: 1 },
+});

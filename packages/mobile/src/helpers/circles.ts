@@ -1,0 +1,10 @@
+// Reads a user's standing in a circle.
+
+import type { CircleResponse, CircleRole } from '../services/api/generatedApi';
+
+export function findMemberRole(
+  circle: CircleResponse,
+  userId: string
+): CircleRole | undefined {
+  return circle.members.find(member => member.user.id === userId)?.role;
+}
