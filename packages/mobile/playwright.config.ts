@@ -1,7 +1,7 @@
 // The e2e tests: the browser preview against the real server.
 
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './e2e/support/chromium';
+import { CHROMIUM_ARGUMENTS, findChromium } from './e2e/support/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -17,8 +17,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
-      // The map needs WebGL. Compositing the rest through its software renderer is much slower.
-      args: ['--enable-unsafe-swiftshader', '--disable-gpu-compositing'],
+      args: CHROMIUM_ARGUMENTS,
     },
   },
 });

@@ -61,6 +61,7 @@ function checkBundle(platform) {
     '--dev=false',
     '--minify=false',
     `--platform=${platform}`,
+    `--assets-dest=${path.join(OUTPUT_DIRECTORY, platform, 'assets')}`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`
   );

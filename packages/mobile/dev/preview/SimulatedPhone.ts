@@ -11,10 +11,11 @@ import {
 } from '../fakes/fakeDevice';
 import type { PermissionStatuses } from '../fakes/FakePermissions';
 import { FakePushService } from '../fakes/FakePushService';
-import { bindBrowserNetwork, openBrowserSocket } from './browserNetwork';
+import { openBrowserSocket } from './browserNetwork';
 import { DEVICE_STATE_KEY } from './deviceStateKey';
 import { LocationSimulator } from './LocationSimulator';
 import { mapSettings } from './map/mapSettings';
+import { createPreviewApplication } from './previewApplication';
 
 declare global {
   interface Window {
@@ -37,12 +38,11 @@ export class SimulatedPhone {
   readonly locationSimulator = new LocationSimulator(this.device.geolocation);
   readonly mapSettings = mapSettings;
   readonly push = new FakePushService();
+  readonly application = createPreviewApplication(this.device, this.push);
   private stateOverrides: FakeDeviceState = {};
 
   constructor() {
-    const { appLifecycle, connectivity, crashReporter, localNotifications } =
-      this.device;
-    bindBrowserNetwork(connectivity);
+    const { appLifecycle, crashReporter, localNotifications } = this.device;
     appLifecycle.restartCount.subscribe(() => this.restartApp());
     crashReporter.errorEvents.subscribe(error => reportError(error));
     window.addEventListener('pagehide', () => this.saveDeviceState());

@@ -22,6 +22,6 @@ export default function bundlePreview(): void {
       '--minify=false',
       `--bundle-output=${PREVIEW_BUNDLE_PATH}`,
     ],
-    { cwd: PROJECT_DIRECTORY }
+    { cwd: PROJECT_DIRECTORY, stdio: 'pipe' }
   );
 }

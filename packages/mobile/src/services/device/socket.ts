@@ -7,7 +7,7 @@ export function openSocket(
   token: string,
   handlers: SocketHandlers
 ): Socket {
-  const socket = new WebSocket(url, null, {
+  const socket = new WebSocket(url, undefined, {
     headers: { Authorization: `Bearer ${token}` },
   });
   socket.onmessage = event => handlers.onFrame(event.data);
