@@ -16,6 +16,7 @@ export const NOTIFICATION_LABELS: NotificationLabels = {
   actions: {
     acceptInvitation: 'Accept',
     acknowledgeSos: 'Acknowledge',
+    endGuidance: 'End navigation',
     endTransitTrip: 'End trip',
     extendShare: 'Extend',
     stopSharing: 'Stop sharing',

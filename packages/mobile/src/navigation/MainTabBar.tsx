@@ -4,6 +4,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { GuidanceIndicator } from '../components/guidance/GuidanceIndicator';
 import { SharingIndicator } from '../components/sharing/SharingIndicator';
 import { SosIndicator } from '../components/sos/SosIndicator';
 
@@ -11,6 +12,7 @@ export function MainTabBar(props: BottomTabBarProps): ReactElement {
   return (
     <>
       <SosIndicator />
+      <GuidanceIndicator />
       <SharingIndicator />
       <BottomTabBar {...props} />
     </>

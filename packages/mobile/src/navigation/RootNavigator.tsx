@@ -14,6 +14,7 @@ import { ChildCodeScreen } from '../screens/children/ChildCodeScreen';
 import { ContactsScreen } from '../screens/contacts/ContactsScreen';
 import { EnterCodeScreen } from '../screens/contacts/EnterCodeScreen';
 import { NewErrandScreen } from '../screens/errands/NewErrandScreen';
+import { GuidanceScreen } from '../screens/guidance/GuidanceScreen';
 import { EditOutingScreen } from '../screens/outings/EditOutingScreen';
 import { NewOutingScreen } from '../screens/outings/NewOutingScreen';
 import { OutingScreen } from '../screens/outings/OutingScreen';
@@ -70,6 +71,7 @@ export function RootNavigator({ phase }: RootNavigatorProps): ReactElement {
             getId={({ params }) => params?.code}
           />
           <Stack.Screen name="NewErrand" component={NewErrandScreen} />
+          <Stack.Screen name="Guidance" component={GuidanceScreen} />
           <Stack.Screen name="NewOuting" component={NewOutingScreen} />
           <Stack.Screen
             name="Outing"

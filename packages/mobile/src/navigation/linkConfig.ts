@@ -13,6 +13,7 @@ const LINK_CONFIG: LinkingOptions<RootRouteParams>['config'] = {
     Approvals: 'approvals',
     Contacts: 'contacts',
     EnterCode: 'invite/:code',
+    Guidance: 'guidance',
     Outing: 'outings/:outingId',
     Sos: 'sos',
     SosAlert: 'sos/:sosId',

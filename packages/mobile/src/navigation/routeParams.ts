@@ -27,6 +27,7 @@ export type RootRouteParams = {
   EditOuting: { outing: OutingResponse };
   EnterCode: { code?: string } | undefined;
   NewErrand: undefined;
+  Guidance: undefined;
   NewOuting: undefined;
   Outing: { outingId: string };
   PendingApproval: undefined;

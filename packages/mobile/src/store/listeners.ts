@@ -8,6 +8,7 @@ import { startOfflineThreadListeners } from './chat/offlineThreadListeners';
 import { startOutboxListeners } from './chat/outboxListeners';
 import { startTypingListeners } from './chat/typingListeners';
 import { startConnectionListeners } from './connection/connectionListeners';
+import { startGuidanceListeners } from './guidance/guidanceListeners';
 import { startLinkListeners } from './links/linkListeners';
 import { createListenerContext } from './listenerContext';
 import { startLocationListeners } from './location/locationListeners';
@@ -36,6 +37,7 @@ const LISTENER_MODULES = [
   startConnectionListeners,
   startEstimateListeners,
   startFixUploadListeners,
+  startGuidanceListeners,
   startLinkListeners,
   startLocationListeners,
   startMessageNotificationListeners,

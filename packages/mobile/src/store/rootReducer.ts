@@ -8,6 +8,10 @@ import { offlineThreadsReducer } from './chat/offlineThreadsSlice';
 import { outboxReducer } from './chat/outboxSlice';
 import { circlesReducer } from './circles/circlesSlice';
 import { connectionReducer } from './connection/connectionSlice';
+import {
+  guidanceReducer,
+  STORED_GUIDANCE_FIELDS,
+} from './guidance/guidanceSlice';
 import { linksReducer } from './links/linksSlice';
 import { locationReducer } from './location/locationSlice';
 import { permissionsReducer } from './permissions/permissionsSlice';
@@ -20,6 +24,7 @@ import { sharingReducer } from './sharing/sharingSlice';
 import { sosReadinessReducer } from './sos/sosReadinessSlice';
 import { sosReducer } from './sos/sosSlice';
 import { STORED_TRANSIT_KEYS, transitReducer } from './transit/transitSlice';
+import { voiceReducer } from './voice/voiceSlice';
 
 /** Raise it, with a `migrate` step, when a stored slice changes shape. */
 const STORAGE_VERSION = 1;
@@ -54,6 +59,11 @@ export function createRootReducer(storage: KeyValueStorage) {
     connection: persistSlice('connection', connectionReducer, [
       'clockOffsetMs',
     ]),
+    guidance: persistSlice(
+      'guidance',
+      clearOnSignOut(guidanceReducer),
+      STORED_GUIDANCE_FIELDS
+    ),
     links: persistSlice('links', clearOnSignOut(linksReducer)),
     location: clearOnSignOut(locationReducer),
     offlineQueries: persistSlice(
@@ -82,5 +92,6 @@ export function createRootReducer(storage: KeyValueStorage) {
       clearOnSignOut(transitReducer),
       STORED_TRANSIT_KEYS
     ),
+    voice: clearOnSignOut(voiceReducer),
   });
 }

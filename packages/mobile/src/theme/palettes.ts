@@ -5,6 +5,12 @@ export type ColorScheme = 'light' | 'dark';
 const sharedColors = {
   accentFill: '#0761E0',
   dangerFill: '#D70015',
+  deepAccentFill: '#0A3F91',
+  warningFill: '#C25E00',
+  neutralFill: '#546475',
+  freeTraffic: '#1E9E4A',
+  slowTraffic: '#F59300',
+  heavyTraffic: '#E5202E',
   onFill: '#FFFFFF',
   shadow: '#0000001A',
   backdrop: '#00000066',

@@ -7,6 +7,7 @@ import { useWordingContext } from '../../hooks/common/useWordingContext';
 import type { OutingResponse } from '../../services/api/generatedApi';
 import { AppText } from '../common/AppText';
 import { RowCard } from '../common/RowCard';
+import { ConvoyGapText } from './ConvoyGapText';
 import { ParticipantRow } from './ParticipantRow';
 
 interface ArrivalCardProps {
@@ -33,7 +34,12 @@ export function ArrivalCard({ outing }: ArrivalCardProps): ReactElement {
           <ParticipantRow
             key={progress.participant.user.id}
             progress={progress}
-          />
+          >
+            <ConvoyGapText
+              outing={outing}
+              userId={progress.participant.user.id}
+            />
+          </ParticipantRow>
         ))}
       </RowCard>
     </>

@@ -13,6 +13,7 @@ import { shareStopped } from '../../store/sharing/sharingSlice';
 import { AppText } from '../common/AppText';
 import { ButtonPair } from '../common/ButtonPair';
 import { ErrorNotice } from '../common/ErrorNotice';
+import { OutingNavigateButton } from '../guidance/OutingNavigateButton';
 import { StartTripSheet } from '../sharing/StartTripSheet';
 import { TransitTripButton } from '../transit/TransitTripButton';
 
@@ -59,6 +60,7 @@ export function TripActions({
   return (
     <>
       <ErrorNotice error={arrival.error ?? preparation.error} />
+      <OutingNavigateButton outing={outing} placement="footer" />
       {share?.isSendingDevice && share.trip?.travelMode === 'transit' && (
         <TransitTripButton outing={outing} />
       )}

@@ -3,8 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import Eye from 'lucide-react-native/icons/eye';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { defineStyles, useThemedStyles } from '../../context/AppearanceContext';
 import {
   describeAudience,
   describeShareEnd,
@@ -15,14 +13,10 @@ import {
   selectIsSharingPaused,
   selectOpenShares,
 } from '../../store/sharing/sharingSelectors';
-import { sizes, spacing } from '../../theme/tokens';
-import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
-import { Touchable } from '../common/Touchable';
+import { IndicatorBar } from '../common/IndicatorBar';
 
 export function SharingIndicator(): ReactElement | null {
   const { t } = useTranslation();
-  const styles = useThemedStyles(createStyles);
   const navigation = useNavigation();
   const formatters = useFormatters();
   const shares = useAppSelector(selectOpenShares);
@@ -32,34 +26,13 @@ export function SharingIndicator(): ReactElement | null {
   }
   const outingId = shares[0]?.outingId;
   return (
-    <Touchable
+    <IndicatorBar
+      icon={Eye}
+      title={describeAudience(shares, t, formatters)}
+      detail={
+        isPaused ? t('sharing.paused') : describeShareEnd(shares, t, formatters)
+      }
       onPress={() => outingId && navigation.navigate('Outing', { outingId })}
-      style={styles.bar}
-    >
-      <Icon glyph={Eye} color="accent" />
-      <View style={styles.texts}>
-        <AppText variant="row" color="accent" numberOfLines={1}>
-          {describeAudience(shares, t, formatters)}
-        </AppText>
-        <AppText variant="detail" color="accent">
-          {isPaused
-            ? t('sharing.paused')
-            : describeShareEnd(shares, t, formatters)}
-        </AppText>
-      </View>
-    </Touchable>
+    />
   );
 }
-
-const createStyles = defineStyles(palette => ({
-  bar: {
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.xs,
-    backgroundColor: palette.accentTint,
-  },
-  texts: { flex: 1 },
-}));

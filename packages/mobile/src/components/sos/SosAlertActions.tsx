@@ -1,10 +1,13 @@
-// What a recipient does about an SOS: acknowledge it and call its sender.
+// What a recipient does about an SOS: acknowledge it, call its sender and navigate to them.
 import Check from 'lucide-react-native/icons/check';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { isAwaitingAcknowledgement } from '../../helpers/sos/sosEvents';
+import {
+  getSosLocation,
+  isAwaitingAcknowledgement,
+} from '../../helpers/sos/sosEvents';
 import { getDisplayName } from '../../helpers/users';
 import { useAsyncAction } from '../../hooks/common/useAsyncAction';
 import { useDialer } from '../../hooks/common/useDialer';
@@ -15,6 +18,7 @@ import { acknowledgeSos } from '../../store/sos/sosThunks';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../common/Button';
 import { ErrorNotice } from '../common/ErrorNotice';
+import { SosNavigateButton } from '../guidance/SosNavigateButton';
 
 interface SosAlertActionsProps {
   sos: SosResponse;
@@ -29,6 +33,7 @@ export function SosAlertActions({ sos }: SosAlertActionsProps): ReactElement {
     dispatch(acknowledgeSos(sos.id))
   );
   const { phone } = sos.user;
+  const location = getSosLocation(sos);
   return (
     <>
       <ErrorNotice error={acknowledgement.error} />
@@ -42,6 +47,13 @@ export function SosAlertActions({ sos }: SosAlertActionsProps): ReactElement {
             icon={Phone}
             variant="secondary"
             onPress={() => openDialer(phone)}
+            style={styles.rowAction}
+          />
+        )}
+        {location && (
+          <SosNavigateButton
+            sos={sos}
+            location={location}
             style={styles.rowAction}
           />
         )}

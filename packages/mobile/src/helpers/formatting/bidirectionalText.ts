@@ -21,3 +21,8 @@ export function isolateText(text: string): string {
 export function isolateLeftToRightText(text: string): string {
   return LEFT_TO_RIGHT_ISOLATE + text + POP_DIRECTIONAL_ISOLATE;
 }
+
+/** For text that is spoken, where direction has no meaning. */
+export function removeIsolates(text: string): string {
+  return text.replace(/[\u2066-\u2069]/g, '');
+}

@@ -14,6 +14,8 @@ import { ShareMarker } from '../../components/sharing/ShareMarker';
 import { VisibleShareRow } from '../../components/sharing/VisibleShareRow';
 import { SosButton } from '../../components/sos/SosButton';
 import { TransitTripCard } from '../../components/transit/TransitTripCard';
+import { VoiceCommandButton } from '../../components/voice/VoiceCommandButton';
+import { VoiceReplyCard } from '../../components/voice/VoiceReplyCard';
 import { keepLatestSharePerUser } from '../../helpers/sharing/visibleShare';
 import { useOwnPoint } from '../../hooks/location/useOwnPoint';
 import { useListOutingsQuery } from '../../services/api/generatedApi';
@@ -40,7 +42,13 @@ export function HomeScreen(): ReactElement {
           ))}
         </>
       }
-      floatingActions={<SosButton onPress={() => navigation.navigate('Sos')} />}
+      floatingActions={
+        <>
+          <VoiceReplyCard />
+          <VoiceCommandButton />
+          <SosButton onPress={() => navigation.navigate('Sos')} />
+        </>
+      }
       topBar={
         <SettingsButton
           onPress={() => navigation.navigate('AccountSettings')}

@@ -6,6 +6,7 @@ import { OutingChatButton } from '../../components/chat/OutingChatButton';
 import { EmptyState } from '../../components/common/EmptyState';
 import { QueryState } from '../../components/common/QueryState';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
+import { OutingNavigateButton } from '../../components/guidance/OutingNavigateButton';
 import { DestinationMarker } from '../../components/map/DestinationMarker';
 import { MapSheetLayout } from '../../components/map/MapSheetLayout';
 import { MapTitleBar } from '../../components/map/MapTitleBar';
@@ -102,7 +103,10 @@ export function OutingScreen({
         />
       }
       floatingActions={
-        ownStatus !== 'declined' && <OutingChatButton outing={outing} />
+        <>
+          <OutingNavigateButton outing={outing} placement="map" />
+          {ownStatus !== 'declined' && <OutingChatButton outing={outing} />}
+        </>
       }
       footer={
         isOpen &&

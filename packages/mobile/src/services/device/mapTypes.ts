@@ -32,6 +32,8 @@ export interface MapMarkerProps {
   point: GeoPoint;
   accessibilityLabel: string;
   zIndex?: number;
+  /** Moves to a new `point` over the same time as the following camera. */
+  isAnimated?: boolean;
   /** Drawn centred on `point`. */
   children: ReactElement;
 }

@@ -16,6 +16,7 @@ export type NotificationChannel =
 export type NotificationAction =
   | 'acceptInvitation'
   | 'acknowledgeSos'
+  | 'endGuidance'
   | 'endTransitTrip'
   | 'extendShare'
   | 'stopSharing'

@@ -1,5 +1,6 @@
 // The activities that keep the app running on a locked phone.
 import type { LocalNotification } from '../../services/device/notificationTypes';
+import { selectGuidanceActivity } from '../guidance/guidanceActivity';
 import { selectIsGranted } from '../permissions/permissionsSlice';
 import { selectIsSessionActive } from '../session/sessionSelectors';
 import { selectSharingActivity } from '../sharing/sharingActivity';
@@ -21,6 +22,7 @@ const ACTIVITY_SELECTORS: ((state: RootState) => BackgroundActivity | null)[] =
   [
     selectUnsentSosActivity,
     selectTransitActivity,
+    selectGuidanceActivity,
     selectSharingActivity,
     selectStayReachableActivity,
   ];

@@ -2,6 +2,7 @@
 import { generatedApi } from '../../services/api/generatedApi';
 import type { NotificationAction } from '../../services/device/notificationTypes';
 import { takeErrandFromNotification } from '../errands/errandThunks';
+import { guidanceEnded } from '../guidance/guidanceSlice';
 import { extendShare } from '../sharing/sharingThunks';
 import { shareStopped } from '../sharing/sharingSlice';
 import { endTransitTrip } from '../transit/transitThunks';
@@ -19,6 +20,7 @@ export const NOTIFICATION_ACTIONS: Partial<
         answerRequest: { isAccepted: true },
       })
     ).unwrap(),
+  endGuidance: () => dispatch => dispatch(guidanceEnded()),
   endTransitTrip,
   acknowledgeSos,
   extendShare,

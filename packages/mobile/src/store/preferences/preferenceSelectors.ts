@@ -6,6 +6,7 @@ import { i18n } from '../../i18n';
 import {
   generatedApi,
   type SettingsResponse,
+  type Units,
 } from '../../services/api/generatedApi';
 import type { RootState } from '../types';
 
@@ -26,6 +27,10 @@ export const selectSettings = createSelector(
     settings && { ...settings, ...pendingChanges }
 );
 
+export function selectUnits(state: RootState): Units {
+  return selectSettings(state)?.units ?? 'km';
+}
+
 /** For code outside React. Components call `useTranslation`. */
 export const selectTranslator = createSelector([selectLocale], locale =>
   i18n.getFixedT(locale)
@@ -35,7 +40,7 @@ export const selectFormatters = createSelector(
   [
     selectTranslator,
     selectLocale,
-    (state: RootState) => selectSettings(state)?.units ?? 'km',
+    selectUnits,
     (state: RootState) => state.preferences.uses24HourClock,
   ],
   (t, locale, units, uses24HourClock) =>

@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { Platform, Text } from 'react-native';
 import { Marker } from 'react-native-maps';
 import { NativeMapMarker } from './NativeMapMarker';
@@ -33,4 +33,16 @@ test('redraws changed content on Android only', () => {
   jest.advanceTimersByTime(100);
 
   expect(redraw).toHaveBeenCalledTimes(Platform.select({ android: 1, ios: 0 }));
+});
+
+test('an animated marker is halfway to its new point after half a second', () => {
+  const { props } = buildMarker('5 min');
+  render(<NativeMapMarker {...props} isAnimated />);
+
+  screen.rerender(
+    <NativeMapMarker {...props} isAnimated point={{ lat: 52, lng: -3 }} />
+  );
+  act(() => jest.advanceTimersByTime(500));
+
+  expect(screen.root.props.coordinate.latitude).toBe(51.75);
 });

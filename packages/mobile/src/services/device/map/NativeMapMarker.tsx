@@ -5,6 +5,7 @@ import { Platform, View } from 'react-native';
 import { Marker, type MapMarker } from 'react-native-maps';
 import type { MapMarkerProps } from '../mapTypes';
 import { convertToLatLng } from './mapGeometry';
+import { useAnimatedPoint } from './useAnimatedPoint';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
@@ -15,9 +16,11 @@ export function NativeMapMarker({
   point,
   accessibilityLabel,
   zIndex,
+  isAnimated = false,
   children,
 }: MapMarkerProps): ReactElement {
   const markerRef = useRef<MapMarker>(null);
+  const displayedPoint = useAnimatedPoint(point, isAnimated);
 
   // Android shows a bitmap of the view, and refreshes it only on a layout change.
   useEffect(() => {
@@ -32,7 +35,7 @@ export function NativeMapMarker({
   return (
     <Marker
       ref={markerRef}
-      coordinate={convertToLatLng(point)}
+      coordinate={convertToLatLng(displayedPoint)}
       anchor={CENTER_ANCHOR}
       zIndex={zIndex}
     >

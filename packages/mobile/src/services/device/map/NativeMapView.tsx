@@ -9,6 +9,7 @@ import {
   computeMapPadding,
   convertToLatLng,
 } from './mapGeometry';
+import { FOLLOW_ANIMATION_MS } from './useAnimatedPoint';
 import { useLoadFailureDetection } from './useLoadFailureDetection';
 
 /** Keeps a marker at the edge of the bounds whole. */
@@ -16,7 +17,6 @@ const FIT_PADDING = { top: 48, right: 48, bottom: 48, left: 48 };
 /** Lets a new mapPadding apply first: on Android it cancels a camera animation. */
 const CAMERA_DELAY_MS = 50;
 const FOLLOW_PITCH_DEGREES = 45;
-const FOLLOW_ANIMATION_MS = 1000;
 // Google Maps reads the zoom level and Apple Maps the altitude.
 const FOLLOW_ZOOM_LEVEL = 17;
 const FOLLOW_ALTITUDE_METERS = 500;
