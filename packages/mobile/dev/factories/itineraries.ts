@@ -11,7 +11,7 @@ import type {
   WalkLeg,
 } from '../../src/services/api/generatedApi';
 import { DEFAULT_POINT, offsetPoint } from './locations';
-import { buildOwnShare } from './shares';
+import { buildOwnShare, buildTripSummary } from './shares';
 import { buildTimestamp } from './timestamps';
 
 const MINUTES_PER_STOP = 2;
@@ -123,21 +123,16 @@ export function buildTransitTrip(): TransitTrip {
 export function buildTransitShare(
   tripOverrides: Partial<TripSummary> = {}
 ): OwnShareResponse {
-  const { outingId, destination, destName } = buildTransitTrip();
+  const { outingId, destination } = buildTransitTrip();
   return buildOwnShare({
     outingId,
     shareMode: 'trip',
     endsAt: buildTimestamp(60),
-    trip: {
-      outingId,
-      title: 'Picnic',
-      destName,
+    trip: buildTripSummary({
       destLat: destination.lat,
       destLng: destination.lng,
       travelMode: 'transit',
-      etaSeconds: null,
-      etaUpdatedAt: null,
       ...tripOverrides,
-    },
+    }),
   });
 }

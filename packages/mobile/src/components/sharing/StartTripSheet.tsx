@@ -10,7 +10,7 @@ import { buildAudienceOptions } from '../../helpers/sharing/audience';
 import { buildSharingWindow } from '../../helpers/sharing/sharingWindow';
 import {
   buildTransitTarget,
-  computeDurationSeconds,
+  computeItinerarySeconds,
 } from '../../helpers/transit/transitTrip';
 import { useAsyncAction } from '../../hooks/common/useAsyncAction';
 import { useRequestId } from '../../hooks/common/useRequestId';
@@ -105,7 +105,7 @@ export function StartTripSheet({
           { mode: 'drive', seconds: travelTimes?.driveSeconds },
           {
             mode: 'transit',
-            seconds: itinerary && computeDurationSeconds(itinerary),
+            seconds: itinerary && computeItinerarySeconds(itinerary),
           },
           { mode: 'walk', seconds: travelTimes?.walkSeconds },
         ]}

@@ -8,10 +8,12 @@ import { StyleSheet, View } from 'react-native';
 import { buildInstruction } from '../../helpers/transit/instructions';
 import { getLeg } from '../../helpers/transit/progress';
 import type { TransitTrip } from '../../helpers/transit/transitTrip';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement';
 import { useAppSelector } from '../../store/hooks';
 import {
   selectTransitFormatters,
   selectTransitProgress,
+  selectTransitSummary,
 } from '../../store/transit/transitSelectors';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
@@ -29,10 +31,11 @@ export function InstructionHeadline({
   const { t } = useTranslation();
   const progress = useAppSelector(selectTransitProgress);
   const formatters = useAppSelector(selectTransitFormatters);
+  useAnnouncement(useAppSelector(selectTransitSummary)?.title);
 
   if (progress.disruption) {
     return (
-      <View aria-live="polite" style={styles.headline}>
+      <View style={styles.headline}>
         <View style={styles.texts}>
           <AppText role="heading" variant="screenTitle">
             {t(`transit.disruptions.${progress.disruption}`)}
@@ -61,7 +64,7 @@ export function InstructionHeadline({
   const tone = isAlighting ? 'warning' : 'accent';
 
   return (
-    <View aria-live="polite" style={styles.headline}>
+    <View style={styles.headline}>
       <View style={styles.texts}>
         <AppText variant="row" color={tone}>
           {t(`transit.instructions.${type}.label`)}

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Formatters } from '../../helpers/formatting/formatters';
 import { getStop } from '../../helpers/transit/progress';
 import {
-  computeDurationSeconds,
+  computeItinerarySeconds,
   listRides,
 } from '../../helpers/transit/transitTrip';
 import type { Itinerary } from '../../services/api/generatedApi';
@@ -49,7 +49,7 @@ export function ItineraryCard({
             })}
           </AppText>
           <AppText variant="button">
-            {formatTravelTime(computeDurationSeconds(itinerary))}
+            {formatTravelTime(computeItinerarySeconds(itinerary))}
           </AppText>
         </View>
         <LegSequence legs={itinerary.legs} />

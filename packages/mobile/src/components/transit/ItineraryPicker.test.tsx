@@ -4,15 +4,10 @@ import {
   buildTransitShare,
 } from '../../../dev/factories/itineraries';
 import { buildOuting } from '../../../dev/factories/outings';
+import { pressControl } from '../../../dev/testing/pressControl';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { startTripAtFirstStop } from '../../../dev/testing/transitRides';
 import { StartTripSheet } from '../sharing/StartTripSheet';
-
-function pressControl(app, role, name) {
-  return app.runAndWait(() =>
-    fireEvent.press(screen.getAllByRole(role, { name }).at(-1))
-  );
-}
 
 async function renderTransitMode(choices, device) {
   const share = buildTransitShare();
@@ -25,7 +20,7 @@ async function renderTransitMode(choices, device) {
       responses: { searchItineraries: choices, startTrip: share },
     }
   );
-  await pressControl(app, 'radio', /^Transit/);
+  await pressControl(app, /^Transit/, 'radio');
   return app;
 }
 
@@ -33,8 +28,8 @@ test('starts the trip on the selected itinerary', async () => {
   const choices = buildItineraryChoices();
   const app = await renderTransitMode(choices);
 
-  await pressControl(app, 'radio', /1 transfer/);
-  await pressControl(app, 'button', 'Start sharing');
+  fireEvent.press(screen.getAllByRole('radio', { name: /1 transfer/ })[1]);
+  await pressControl(app, 'Start sharing');
 
   expect(app.store.getState().transit.trip.legs).toEqual(
     choices.itineraries[1].legs
@@ -50,7 +45,7 @@ test('offers walking when there is no service', async () => {
   );
   expect(screen.getByText('No service right now')).toBeOnTheScreen();
 
-  await pressControl(app, 'button', 'Walk instead');
+  await pressControl(app, 'Walk instead');
 
   expect(screen.getByRole('radio', { name: /^Walk/ })).toBeChecked();
 });
@@ -76,7 +71,7 @@ test('keeps the current itinerary when the trip is shared again', async () => {
   const app = await renderTransitMode(buildItineraryChoices());
   await startTripAtFirstStop(app);
 
-  await pressControl(app, 'button', 'Start sharing');
+  await pressControl(app, 'Start sharing');
 
   expect(app.store.getState().transit.trip.id).toBe('transit-trip-1');
 });

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { defineStyles, useThemedStyles } from '../../context/AppearanceContext';
 import { describeLine } from '../../helpers/transit/instructions';
-import { computeDurationSeconds } from '../../helpers/transit/transitTrip';
+import { computeLegSeconds } from '../../helpers/transit/transitTrip';
 import { useFormatters } from '../../hooks/common/useFormatters';
 import type { ItineraryLeg } from '../../services/api/generatedApi';
 import { radii, sizes, spacing } from '../../theme/tokens';
@@ -29,7 +29,7 @@ export function LegSequence({ legs }: LegSequenceProps): ReactElement {
     leg.kind === 'ride'
       ? describeLine(leg, t)
       : t('transit.walkFor', {
-          duration: formatTravelTime(computeDurationSeconds(leg)),
+          duration: formatTravelTime(computeLegSeconds(leg)),
         })
   );
 
@@ -69,7 +69,7 @@ export function LegSequence({ legs }: LegSequenceProps): ReactElement {
                 size={sizes.smallIcon}
               />
               <AppText variant="detail">
-                {Math.max(1, Math.round(computeDurationSeconds(leg) / 60))}
+                {Math.max(1, Math.round(computeLegSeconds(leg) / 60))}
               </AppText>
             </View>
           )}

@@ -11,29 +11,28 @@ import {
 import type { RideLeg } from '../../services/api/generatedApi';
 import { useAppSelector } from '../../store/hooks';
 import { selectTransitFormatters } from '../../store/transit/transitSelectors';
-import { TimelineRow, type TimelineStatus } from './TimelineRow';
+import { TimelineRow } from './TimelineRow';
 import { VEHICLE_ICONS } from './vehicleIcons';
 
 interface RideRowsProps {
   ride: RideLeg;
-  status: TimelineStatus;
+  isCurrent: boolean;
   progress: TransitProgress;
 }
 
 export function RideRows({
   ride,
-  status,
+  isCurrent,
   progress,
 }: RideRowsProps): ReactElement {
   const { t } = useTranslation();
   const { formatClockTime } = useAppSelector(selectTransitFormatters);
   const alightingIndex = ride.stops.length - 1;
   const nextStopIndex =
-    status === 'current' && progress.stopIndex !== null
+    isCurrent && progress.stopIndex !== null
       ? Math.min(progress.stopIndex + 1, alightingIndex)
       : null;
   const delayMs = nextStopIndex === null ? 0 : progress.delayMs;
-  const stopStatus = status === 'done' ? 'done' : 'upcoming';
 
   return (
     <>
@@ -49,7 +48,7 @@ export function RideRows({
         })}
         time={formatClockTime(ride.departureAt)}
         rail="ride"
-        status={status}
+        isCurrent={isCurrent}
       />
       {ride.stops.map(
         (stop, stopIndex) =>
@@ -64,7 +63,7 @@ export function RideRows({
               }
               time={formatClockTime(Date.parse(stop.arrivalAt) + delayMs)}
               rail={stopIndex === alightingIndex ? 'walk' : 'ride'}
-              status={stopIndex === nextStopIndex ? 'current' : stopStatus}
+              isCurrent={stopIndex === nextStopIndex}
             />
           )
       )}

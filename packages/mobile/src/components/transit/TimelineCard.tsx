@@ -1,4 +1,4 @@
-// The legs of the transit trip on one rail, under the time that remains.
+// The remaining legs of the transit trip on one rail, under the time to arrival.
 
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SECOND_MS } from '../../config/time';
 import {
-  computeDurationSeconds,
+  computeLegSeconds,
   type TransitTrip,
 } from '../../helpers/transit/transitTrip';
 import { useServerTime } from '../../hooks/common/useServerTime';
@@ -21,7 +21,7 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { TRAVEL_MODE_ICONS } from '../outings/outingIcons';
 import { RideRows } from './RideRows';
-import { TimelineRow, type TimelineStatus } from './TimelineRow';
+import { TimelineRow } from './TimelineRow';
 
 interface TimelineCardProps {
   trip: TransitTrip;
@@ -35,13 +35,6 @@ export function TimelineCard({ trip }: TimelineCardProps): ReactElement {
   const { formatClockTime, formatDistance, formatTravelTime } = useAppSelector(
     selectTransitFormatters
   );
-
-  function getLegStatus(legIndex: number): TimelineStatus {
-    if (legIndex === progress.legIndex) {
-      return 'current';
-    }
-    return legIndex < progress.legIndex ? 'done' : 'upcoming';
-  }
 
   return (
     <Card style={styles.card}>
@@ -63,24 +56,24 @@ export function TimelineCard({ trip }: TimelineCardProps): ReactElement {
         )}
       </View>
       <View role="list">
-        {trip.legs.map((leg, legIndex) =>
+        {trip.legs.slice(progress.legIndex).map((leg, index) =>
           leg.kind === 'ride' ? (
             <RideRows
-              key={legIndex}
+              key={index}
               ride={leg}
-              status={getLegStatus(legIndex)}
+              isCurrent={index === 0}
               progress={progress}
             />
           ) : (
             <TimelineRow
-              key={legIndex}
+              key={index}
               icon={TRAVEL_MODE_ICONS.walk}
               title={t('transit.walkFor', {
-                duration: formatTravelTime(computeDurationSeconds(leg)),
+                duration: formatTravelTime(computeLegSeconds(leg)),
               })}
               subtitle={formatDistance(leg.distanceMeters)}
               rail="walk"
-              status={getLegStatus(legIndex)}
+              isCurrent={index === 0}
             />
           )
         )}
@@ -91,7 +84,7 @@ export function TimelineCard({ trip }: TimelineCardProps): ReactElement {
             arrivalTimeMs === null ? undefined : formatClockTime(arrivalTimeMs)
           }
           rail="none"
-          status="upcoming"
+          isCurrent={false}
         />
       </View>
     </Card>

@@ -2,17 +2,10 @@
 
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import {
-  defineStyles,
-  usePalette,
-  useThemedStyles,
-} from '../../context/AppearanceContext';
-import type { ColorName } from '../../theme/palettes';
+import { defineStyles, useThemedStyles } from '../../context/AppearanceContext';
 import { radii, sizes, spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Icon, type IconGlyph } from '../common/Icon';
-
-export type TimelineStatus = 'done' | 'current' | 'upcoming';
 
 interface TimelineRowProps {
   title: string;
@@ -22,16 +15,11 @@ interface TimelineRowProps {
   icon?: IconGlyph;
   /** The stretch from this row to the next. */
   rail: 'ride' | 'walk' | 'none';
-  status: TimelineStatus;
+  isCurrent: boolean;
 }
 
 const MARKER_SIZE = 28;
 const DOT_SIZE = 12;
-const TITLE_COLORS: Record<TimelineStatus, ColorName> = {
-  done: 'secondaryText',
-  current: 'accent',
-  upcoming: 'text',
-};
 
 export function TimelineRow({
   title,
@@ -39,44 +27,30 @@ export function TimelineRow({
   time,
   icon,
   rail,
-  status,
+  isCurrent,
 }: TimelineRowProps): ReactElement {
-  const palette = usePalette();
   const styles = useThemedStyles(createStyles);
-  const isCurrent = status === 'current';
-  const lineColor = palette[status === 'done' ? 'outline' : 'accent'];
 
   return (
     <View accessible role="listitem" style={styles.row}>
       <View style={styles.markerColumn}>
         {rail !== 'none' && (
-          <View
-            style={[
-              styles.rail,
-              rail === 'ride' && { width: 4, backgroundColor: lineColor },
-            ]}
-          />
+          <View style={[styles.rail, rail === 'ride' && styles.rideRail]} />
         )}
         {icon ? (
           <View style={[styles.disc, isCurrent && styles.currentDisc]}>
             <Icon
               glyph={icon}
-              color={isCurrent ? 'onFill' : TITLE_COLORS[status]}
+              color={isCurrent ? 'onFill' : 'text'}
               size={sizes.smallIcon}
             />
           </View>
         ) : (
-          <View
-            style={[
-              styles.dot,
-              { borderColor: lineColor },
-              isCurrent && { backgroundColor: lineColor },
-            ]}
-          />
+          <View style={[styles.dot, isCurrent && styles.currentDot]} />
         )}
       </View>
       <View style={styles.texts}>
-        <AppText variant="row" color={TITLE_COLORS[status]}>
+        <AppText variant="row" color={isCurrent ? 'accent' : 'text'}>
           {title}
         </AppText>
         {subtitle !== undefined && (
@@ -107,6 +81,7 @@ const createStyles = defineStyles(palette => ({
     width: 2,
     backgroundColor: palette.border,
   },
+  rideRail: { width: 4, backgroundColor: palette.accent },
   disc: {
     width: MARKER_SIZE,
     height: MARKER_SIZE,
@@ -121,9 +96,11 @@ const createStyles = defineStyles(palette => ({
     height: DOT_SIZE,
     marginTop: (MARKER_SIZE - DOT_SIZE) / 2,
     borderWidth: 2,
+    borderColor: palette.accent,
     borderRadius: radii.circle,
     backgroundColor: palette.card,
   },
+  currentDot: { backgroundColor: palette.accent },
   texts: { flex: 1, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   time: { paddingTop: spacing.xs },
 }));

@@ -10,7 +10,7 @@ const SKIPPED_STOP_PENALTY_METERS = 150;
 const MIN_DETOUR_TOLERANCE_METERS = 150;
 /** Of the distance between two stops. A right-angled road adds up to 0.41. */
 const DETOUR_TOLERANCE_RATIO = 0.45;
-const MIN_OFF_ROUTE_DETOUR_METERS = 600;
+const MIN_OFF_ROUTE_DETOUR_METERS = 1000;
 
 export function isAtStop(point: GeoPoint, stop: GeoPoint): boolean {
   return computeDistanceMeters(point, stop) <= STOP_RADIUS_METERS;

@@ -1,6 +1,7 @@
 // A chosen itinerary, with all that the phone needs to follow it offline.
 
-import { SECOND_MS } from '../../config/time';
+import { startOfMinute } from 'date-fns/startOfMinute';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import type {
   Itinerary,
   ItineraryLeg,
@@ -36,11 +37,19 @@ export function buildItineraryKey({ legs }: Itinerary): string {
     .join();
 }
 
-export function computeDurationSeconds({
+export function computeLegSeconds(leg: ItineraryLeg): number {
+  return differenceInSeconds(leg.arrivalAt, leg.departureAt);
+}
+
+/** Counts whole minutes, so that it agrees with the two clock times beside it. */
+export function computeItinerarySeconds({
   departureAt,
   arrivalAt,
-}: Itinerary | ItineraryLeg): number {
-  return (Date.parse(arrivalAt) - Date.parse(departureAt)) / SECOND_MS;
+}: Itinerary): number {
+  return differenceInSeconds(
+    startOfMinute(arrivalAt),
+    startOfMinute(departureAt)
+  );
 }
 
 export function buildTransitTarget(outing: OutingResponse): TransitTarget {

@@ -1,10 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   buildGridPoint,
   buildItineraryChoices,
   buildTransitShare,
   GRID_POINTS,
 } from '../../../dev/factories/itineraries';
+import { pressControl } from '../../../dev/testing/pressControl';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import {
   travelThrough,
@@ -21,12 +22,6 @@ async function renderTrip({ device, responses } = {}) {
   });
   await startTripAtFirstStop(app);
   return app;
-}
-
-function pressButton(app, name) {
-  return app.runAndWait(() =>
-    fireEvent.press(screen.getAllByRole('button', { name }).at(-1))
-  );
 }
 
 test('shows the next stop and the stops remaining', async () => {
@@ -68,8 +63,8 @@ test('follows a new itinerary after a missed stop', async () => {
     screen.getByRole('heading', { name: 'You’ve passed your stop' })
   ).toBeOnTheScreen();
 
-  await pressButton(app, 'New itinerary');
-  await pressButton(app, 'Follow this itinerary');
+  await pressControl(app, 'New itinerary');
+  await pressControl(app, 'Follow this itinerary');
 
   expect(screen.getByRole('heading', { name: 'Stop A' })).toBeOnTheScreen();
 });
@@ -78,8 +73,8 @@ test('switches to walking when no itinerary is left', async () => {
   const searchItineraries = buildItineraryChoices({ itineraries: [] });
   const app = await renderTrip({ responses: { searchItineraries } });
 
-  await pressButton(app, 'New itinerary');
-  await pressButton(app, 'Walk instead');
+  await pressControl(app, 'New itinerary');
+  await pressControl(app, 'Walk instead');
 
   expect(app.http.listRequests('switchToWalking')).toHaveLength(1);
 });
@@ -87,8 +82,8 @@ test('switches to walking when no itinerary is left', async () => {
 test('ends the trip after a confirmation', async () => {
   const app = await renderTrip();
 
-  await pressButton(app, 'End trip');
-  await pressButton(app, 'End trip');
+  await pressControl(app, 'End trip');
+  await pressControl(app, 'End trip');
 
   expect(screen.getByText('Your transit trip is over')).toBeOnTheScreen();
 });
