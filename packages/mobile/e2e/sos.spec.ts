@@ -21,15 +21,15 @@ async function createFamily(
   return { parent, adult, child: await server.createChild('Yara', circle.id) };
 }
 
-function getButton({ page }: Phone, name: string): Locator {
+function locateButton({ page }: Phone, name: string): Locator {
   return page.getByRole('button', { name, exact: true });
 }
 
-function getHeading({ page }: Phone, name: string): Locator {
+function locateHeading({ page }: Phone, name: string): Locator {
   return page.getByRole('heading', { name });
 }
 
-function getMemberRow({ page }: Phone, name: string): Locator {
+function locateMemberRow({ page }: Phone, name: string): Locator {
   return page.getByRole('listitem').filter({ hasText: name });
 }
 
@@ -38,8 +38,8 @@ async function holdSosButton(
   seconds: number,
   advanceClock: AdvanceClock
 ): Promise<void> {
-  await getButton(phone, 'SOS').click();
-  await getButton(phone, 'Send SOS').hover();
+  await locateButton(phone, 'SOS').click();
+  await locateButton(phone, 'Send SOS').hover();
   await phone.page.mouse.down();
   await advanceClock(seconds);
   await phone.page.mouse.up();
@@ -71,16 +71,16 @@ test('acceptance 9: an SOS alerts all members with its location, and acknowledge
     expect(await member.waitForNotification('Yara needs help')).toMatchObject({
       channel: 'sos',
     });
-    await expect(getHeading(member, 'Yara needs help')).toBeVisible();
+    await expect(locateHeading(member, 'Yara needs help')).toBeVisible();
     await expect(member.page.getByText('36.00400, 10.00200')).toBeVisible();
   }
-  await expect(getMemberRow(child, 'Leila')).toContainText('Delivered');
+  await expect(locateMemberRow(child, 'Leila')).toContainText('Delivered');
 
-  await getButton(parent, 'Acknowledge').click();
+  await locateButton(parent, 'Acknowledge').click();
   await adult.pressNotificationAction('Yara needs help');
 
-  await expect(getMemberRow(child, 'Leila')).toContainText('Acknowledged');
-  await expect(getMemberRow(child, 'Omar')).toContainText('Acknowledged');
+  await expect(locateMemberRow(child, 'Leila')).toContainText('Acknowledged');
+  await expect(locateMemberRow(child, 'Omar')).toContainText('Acknowledged');
 });
 
 test('a tap on the SOS ring sends nothing', async ({
@@ -90,12 +90,12 @@ test('a tap on the SOS ring sends nothing', async ({
 }) => {
   const family = await createFamily(server);
   const child = await openPhone(family.child);
-  await getButton(child, 'SOS').click();
+  await locateButton(child, 'SOS').click();
 
-  await getButton(child, 'Send SOS').click();
+  await locateButton(child, 'Send SOS').click();
   await advanceClock(10, { stepSeconds: 1 });
 
-  await expect(getButton(child, 'Send SOS')).toBeVisible();
+  await expect(locateButton(child, 'Send SOS')).toBeVisible();
   expect(await family.parent.api.listSosEvents()).toEqual([]);
 });
 
@@ -111,16 +111,16 @@ test('an offline SOS survives a restart and reaches a member who connects later'
   await expect(child.page.getByText('No outings yet')).toBeVisible();
   await child.setOnline(false);
   await sendSos(child, advanceClock);
-  await expect(getHeading(child, 'Not sent yet')).toBeVisible();
+  await expect(locateHeading(child, 'Not sent yet')).toBeVisible();
 
   await child.restartApp();
-  await getButton(child, 'SOS not sent yet').click();
+  await locateButton(child, 'SOS not sent yet').click();
   await child.setOnline(true);
 
-  await expect(getMemberRow(child, 'Leila')).toContainText('Not delivered');
+  await expect(locateMemberRow(child, 'Leila')).toContainText('Not delivered');
   const parent = await openPhone(family.parent);
   await expect(parent.page.getByText('Location unavailable')).toBeVisible();
-  await expect(getMemberRow(child, 'Leila')).toContainText('Delivered');
+  await expect(locateMemberRow(child, 'Leila')).toContainText('Delivered');
 });
 
 test('an SOS is emailed, and repeats after a minute without an acknowledgement', async ({
@@ -154,16 +154,16 @@ test('an SOS stays on Home until its sender is safe', async ({
   await family.adult.api.startSos({ id: crypto.randomUUID() });
   const sender = await openPhone(family.adult);
   const parent = await openPhone(family.parent);
-  await expect(getHeading(parent, 'Omar needs help')).toBeVisible();
-  await getButton(parent, 'Back').click();
-  await expect(getButton(parent, 'Omar needs help')).toBeVisible();
+  await expect(locateHeading(parent, 'Omar needs help')).toBeVisible();
+  await locateButton(parent, 'Back').click();
+  await expect(locateButton(parent, 'Omar needs help')).toBeVisible();
 
-  await getButton(sender, 'Your SOS is active').click();
-  await getButton(sender, 'I’m safe').click();
-  await getButton(sender, 'End SOS').click();
+  await locateButton(sender, 'Your SOS is active').click();
+  await locateButton(sender, 'I’m safe').click();
+  await locateButton(sender, 'End SOS').click();
 
   await parent.waitForNotification('Omar is safe');
-  await expect(getButton(parent, 'Omar needs help')).toBeHidden();
+  await expect(locateButton(parent, 'Omar needs help')).toBeHidden();
   expect(await family.parent.api.listVisibleShares()).toEqual([]);
 });
 
@@ -172,14 +172,14 @@ test('a parent ends a child’s SOS', async ({ server, openPhone }) => {
   await family.child.api.startSos({ id: crypto.randomUUID() });
   const parent = await openPhone(family.parent);
 
-  await getButton(parent, 'End SOS').click();
+  await locateButton(parent, 'End SOS').click();
   await parent.page
     .getByRole('dialog')
     .getByRole('button', { name: 'End SOS' })
     .click();
 
   await expect(
-    getHeading(parent, 'A parent ended the SOS from Yara')
+    locateHeading(parent, 'A parent ended the SOS from Yara')
   ).toBeVisible();
 });
 
@@ -193,20 +193,20 @@ test('SosDeliveryCheck shows whose phone would ring, and follows a member’s fi
     permissions: { notifications: 'denied' },
   });
 
-  await getButton(parent, 'SOS').click();
-  await getButton(parent, 'Test SOS').click();
-  await getButton(parent, 'Send a test').click();
+  await locateButton(parent, 'SOS').click();
+  await locateButton(parent, 'Test SOS').click();
+  await locateButton(parent, 'Send a test').click();
 
   await adult.page.getByText('Test only: Leila is testing SOS').click();
-  await expect(getButton(adult, 'Open settings')).toBeVisible();
-  await expect(getMemberRow(parent, 'Omar')).toContainText(
+  await expect(locateButton(adult, 'Open settings')).toBeVisible();
+  await expect(locateMemberRow(parent, 'Omar')).toContainText(
     'notifications are off'
   );
-  await expect(getMemberRow(parent, 'Yara')).toContainText('Not received');
+  await expect(locateMemberRow(parent, 'Yara')).toContainText('Not received');
 
   await adult.setPermissions({ notifications: 'granted' });
 
-  await expect(getMemberRow(parent, 'Omar')).toContainText(
+  await expect(locateMemberRow(parent, 'Omar')).toContainText(
     'rings through quiet mode'
   );
   expect(await family.adult.api.listVisibleShares()).toEqual([]);

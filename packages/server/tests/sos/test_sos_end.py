@@ -8,7 +8,7 @@ from sawa.services.shares.lifecycle import stop_expired_shares
 from sawa.services.sos.lifecycle import delete_expired_sos_events
 from tests.phones import get_refusal
 from tests.rows import count_rows, run_periodic_service
-from tests.sockets import drain_notifications
+from tests.sockets import drain_events, drain_notifications, open_socket, receive_event
 from tests.sos_phones import SOS_POINT, get_coordinates
 
 
@@ -112,6 +112,21 @@ def test_sos_is_deleted_after_its_retention(session, runtime, clock, sos):
     run_periodic_service(runtime, delete_expired_sos_events)
 
     assert count_rows(session, SosEvent) == 0
+
+
+def test_connected_recipient_is_told_of_the_deletion(client, session, runtime, clock, family, sos):
+    with open_socket(client, family.parent) as socket:
+        clock.advance_time(hours=25)
+        run_periodic_service(runtime, delete_expired_sos_events)
+
+        assert len(drain_events(session, socket, family.parent, "sos")) == 1
+
+
+def test_recipient_refetches_the_sos_when_its_share_stops(as_user, client, family, sos):
+    with open_socket(client, family.parent) as socket:
+        as_user(family.child).delete(f"/shares/{sos['shareId']}")
+
+        assert "sos" in receive_event(socket, "resource.changed")["resources"]
 
 
 def test_account_deletion_removes_the_senders_sos(as_user, client, session, family):

@@ -1,7 +1,7 @@
 // Shows why a request failed, and nothing when it did not.
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement';
 import { useErrorMessage } from '../../hooks/common/useErrorMessage';
 import { Notice, type NoticeProps } from './Notice';
 
@@ -17,13 +17,7 @@ export function ErrorNotice({
 }: ErrorNoticeProps): ReactElement | null {
   const { t } = useTranslation();
   const message = useErrorMessage(error);
-
-  // iOS has no live regions.
-  useEffect(() => {
-    if (message !== undefined) {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [message]);
+  useAnnouncement(message);
 
   if (message === undefined) {
     return null;

@@ -15,6 +15,7 @@ import type { MapFocus } from '../../hooks/map/useFitCamera';
 import { floatingShadow, radii, sizes, spacing } from '../../theme/tokens';
 import { OfflineNotice } from '../common/OfflineNotice';
 import { SharingIndicator } from '../sharing/SharingIndicator';
+import { SosIndicator } from '../sos/SosIndicator';
 import { FittedMapCanvas } from './FittedMapCanvas';
 
 interface MapSheetLayoutProps {
@@ -116,6 +117,7 @@ export function MapSheetLayout({
           </BottomSheetScrollView>
         </BottomSheet>
       </View>
+      {!insets.isAboveTabBar && <SosIndicator />}
       {!insets.isAboveTabBar && <SharingIndicator />}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </View>

@@ -21,7 +21,7 @@ export function ShareMarker({
   share,
   caption,
 }: ShareMarkerProps): ReactElement | null {
-  const { formatters, nowMs } = useWordingContext();
+  const { t, formatters, nowMs } = useWordingContext();
   const position = useAppSelector(state =>
     selectPosition(state, share.user.id)
   );
@@ -40,7 +40,7 @@ export function ShareMarker({
     <UserMarker
       user={share.user}
       point={position}
-      caption={caption ?? remainingTime}
+      caption={caption ?? (share.trip ? remainingTime : t('sos.symbol'))}
       isStale={share.sharingStatus === 'paused' || isStale(position.at, nowMs)}
     />
   );

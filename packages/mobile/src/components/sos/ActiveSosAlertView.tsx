@@ -1,4 +1,6 @@
 // An active SOS as a recipient sees it: the sender on the map, the actions, and who else knows.
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Siren from 'lucide-react-native/icons/siren';
 import type { ReactElement } from 'react';
 import { isolateLeftToRightText } from '../../helpers/formatting/bidirectionalText';
@@ -11,8 +13,8 @@ import {
 import { getDisplayName } from '../../helpers/users';
 import { useWordingContext } from '../../hooks/common/useWordingContext';
 import type { SosResponse } from '../../services/api/generatedApi';
+import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
-import { RowCard } from '../common/RowCard';
 import { Section } from '../common/Section';
 import { MapSheetLayout } from '../map/MapSheetLayout';
 import { MapTitleBar } from '../map/MapTitleBar';
@@ -79,21 +81,21 @@ export function ActiveSosAlertView({
         title={t('sos.alert.title', { name: getDisplayName(sos.user, t) })}
         detail={formatters.formatDayAndTime(sos.createdAt, nowMs)}
       />
-      <RowCard>
-        {location ? (
-          <ListRow
-            title={t(
-              isLive ? 'sos.alert.liveLocation' : 'sos.alert.lastLocation'
-            )}
-            subtitle={describeLocationQuality(location, wording)}
-          />
-        ) : (
-          <ListRow
-            title={t('sos.locationUnavailable')}
-            subtitle={t('sos.alert.noLocationHint')}
-          />
-        )}
-      </RowCard>
+      {location ? (
+        <ListRow
+          leading={<IconTile glyph={MapPin} tone="neutral" />}
+          title={t(
+            isLive ? 'sos.alert.liveLocation' : 'sos.alert.lastLocation'
+          )}
+          subtitle={describeLocationQuality(location, wording)}
+        />
+      ) : (
+        <ListRow
+          leading={<IconTile glyph={MapPinOff} tone="warning" />}
+          title={t('sos.locationUnavailable')}
+          subtitle={t('sos.alert.noLocationHint')}
+        />
+      )}
       <Section title={t('sos.alert.recipients')}>
         <SosRecipientCard recipients={sos.recipients} />
       </Section>

@@ -1,5 +1,5 @@
 // A red bar for each SOS that is active or unsent, which opens it.
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Siren from 'lucide-react-native/icons/siren';
 import type { ReactElement } from 'react';
@@ -39,11 +39,13 @@ function SosBar({ label, onPress }: SosBarProps): ReactElement {
 export function SosIndicator(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { params = {} } = useRoute();
+  const displayedSosId = 'sosId' in params ? params.sosId : undefined;
   const { userId } = useSession();
   const unsentSos = useAppSelector(selectUnsentSos);
   const ownSos = useAppSelector(selectOwnActiveSos);
   const receivedSosEvents = useAppSelector(selectActiveSosEvents).filter(
-    sos => sos.userId !== userId
+    sos => sos.userId !== userId && sos.id !== displayedSosId
   );
   return (
     <>

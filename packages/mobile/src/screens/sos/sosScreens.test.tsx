@@ -6,6 +6,7 @@ import { buildReceivedSos, buildSentSos } from '../../../dev/factories/sos';
 import { buildTimestamp } from '../../../dev/factories/timestamps';
 import { OTHER_USER } from '../../../dev/factories/users';
 import { acceptSosRequests } from '../../../dev/testing/acceptSosRequests';
+import { pressControl } from '../../../dev/testing/pressControl';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import type { AppOptions } from '../../../dev/testing/startApp';
 import type { TestApp } from '../../../dev/testing/TestApp';
@@ -22,12 +23,6 @@ const MEMBER = { ...OTHER_USER, phone: '+21620123456' };
 const CIRCLE = buildCircle({
   members: [buildCircleMember(), buildCircleMember({ user: MEMBER })],
 });
-
-function pressButton(app: TestApp, name: string | RegExp) {
-  return app.runAndWait(() =>
-    fireEvent.press(screen.getByRole('button', { name }))
-  );
-}
 
 describe('SosScreen', () => {
   function renderSosScreen({ responses, ...options }: AppOptions = {}) {
@@ -70,7 +65,7 @@ describe('SosScreen', () => {
         device: { deviceInfo: { countryCode } },
       });
 
-      await pressButton(app, /emergency number/);
+      await pressControl(app, /emergency number/);
 
       expect(app.device.links.dialledNumbers).toEqual([expectedNumber]);
     }
@@ -80,7 +75,7 @@ describe('SosScreen', () => {
     const app = await renderSosScreen();
     await app.restartApp({ isOnline: false });
 
-    await pressButton(app, 'Text family');
+    await pressControl(app, 'Text family');
 
     expect(app.device.links.smsDrafts).toEqual([
       {
@@ -130,7 +125,7 @@ describe('SosScreen', () => {
     });
     const app = await renderSosScreen({ responses: { listSosEvents: [sos] } });
 
-    await pressButton(app, 'Call Karim');
+    await pressControl(app, 'Call Karim');
 
     expect(app.device.links.dialledNumbers).toEqual([MEMBER.phone]);
   });
@@ -151,8 +146,8 @@ describe('SosScreen', () => {
     });
     await app.setOnline(false);
 
-    await pressButton(app, 'I’m safe');
-    await pressButton(app, 'End SOS');
+    await pressControl(app, 'I’m safe');
+    await pressControl(app, 'End SOS');
 
     expect(screen.getByText(/hasn’t been told/)).toBeVisible();
   });
@@ -192,7 +187,7 @@ describe('SosAlertScreen', () => {
     const app = await renderAlert({});
     app.http.refuseRequests('acknowledgeSos', 404, 'not_found');
 
-    await pressButton(app, 'Acknowledge');
+    await pressControl(app, 'Acknowledge');
 
     expect(screen.getByRole('alert')).toBeVisible();
   });

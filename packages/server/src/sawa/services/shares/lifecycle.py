@@ -28,7 +28,8 @@ def publish_share_change(session: Session, shares: Collection[LocationShare]) ->
     recipient_ids.update(
         session.exec(select(Participant.user_id).where(col(Participant.outing_id).in_(outing_ids)))
     )
-    publish_change(session, recipient_ids, *SHARE_RESOURCES)
+    sos_resources = [ResourceName.SOS] if None in outing_ids else []
+    publish_change(session, recipient_ids, *SHARE_RESOURCES, *sos_resources)
 
 
 def open_share(session: Session, share: LocationShare) -> None:

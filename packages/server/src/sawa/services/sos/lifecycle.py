@@ -127,4 +127,7 @@ def end_sos(session: Session, user_id: UUID, sos_id: UUID, state: SosState, now:
 
 
 def delete_expired_sos_events(session: Session, now: datetime) -> None:
-    session.exec(delete(SosEvent).where(access.is_sos_expired(now)))
+    for sos in session.exec(select(SosEvent).where(access.is_sos_expired(now))).all():
+        # A phone that stays connected would otherwise keep showing the last fix.
+        alerts.publish_sos_change(session, sos)
+        session.delete(sos)
