@@ -21,6 +21,11 @@ textarea {
   outline: none;
 }
 
+/* A phone's multiline input starts at one line and grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 .map,
 .map.maplibregl-map {
   position: absolute;

@@ -4,6 +4,7 @@ import * as limits from './limits';
 test.each([
   ['MAX_NAME_LENGTH', 'ProfileUpdateRequest', 'displayName', 'maxLength'],
   ['MAX_PHONE_LENGTH', 'ProfileUpdateRequest', 'phone', 'maxLength'],
+  ['MAX_MESSAGE_LENGTH', 'MessageSendEvent', 'text', 'maxLength'],
   ['MAX_TITLE_LENGTH', 'OutingDetails', 'title', 'maxLength'],
   ['MAX_PLACE_QUERY_LENGTH', 'PlaceSearchRequest', 'query', 'maxLength'],
   ['MAX_ERRAND_TEXT_LENGTH', 'ErrandCreateRequest', 'text', 'maxLength'],

@@ -13,6 +13,7 @@ import type { ConversationResponse } from '../../services/api/generatedApi';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
+import { UserText } from '../common/UserText';
 import { ConversationAvatar } from './ConversationAvatar';
 import { UnreadBadge } from './UnreadBadge';
 
@@ -28,7 +29,13 @@ export function ConversationRow({
   const { t, formatters, nowMs } = useWordingContext();
   const { lastMessage, unreadCount } = conversation;
   const title = getConversationTitle(conversation, useSession().userId, t);
-  const preview = useConversationPreview(conversation);
+  const {
+    label,
+    text,
+    color = 'secondaryText',
+  } = useConversationPreview(conversation);
+  const prefix = label && text ? t('chat.previewPrefix', { label }) : label;
+  const previewProps = { variant: 'row', color, numberOfLines: 1 } as const;
   const isUnread = unreadCount > 0;
   const time =
     lastMessage &&
@@ -38,7 +45,7 @@ export function ConversationRow({
 
   return (
     <Touchable
-      aria-label={[appendUnreadCount(title, unreadCount, t), preview.text, time]
+      aria-label={[appendUnreadCount(title, unreadCount, t), label, text, time]
         .filter(Boolean)
         .join(', ')}
       onPress={() => onPress()}
@@ -47,13 +54,13 @@ export function ConversationRow({
       <ConversationAvatar conversation={conversation} />
       <View style={styles.lines}>
         <View style={styles.line}>
-          <AppText
+          <UserText
             variant="cardTitle"
             numberOfLines={1}
-            style={[styles.text, isUnread && styles.unreadTitle]}
+            style={[styles.title, isUnread && styles.unreadTitle]}
           >
             {title}
-          </AppText>
+          </UserText>
           <AppText
             variant="detail"
             color={isUnread ? 'accent' : 'secondaryText'}
@@ -62,14 +69,24 @@ export function ConversationRow({
           </AppText>
         </View>
         <View style={styles.line}>
-          <AppText
-            variant="row"
-            color={preview.color}
-            numberOfLines={1}
-            style={[styles.text, styles.preview]}
-          >
-            {preview.text.replace(/\s*\n\s*/g, ' ')}
-          </AppText>
+          <View style={styles.preview}>
+            {prefix !== undefined && (
+              <AppText
+                {...previewProps}
+                style={[
+                  styles.previewText,
+                  text !== undefined && styles.prefix,
+                ]}
+              >
+                {prefix}
+              </AppText>
+            )}
+            {text !== undefined && (
+              <UserText {...previewProps} style={styles.previewText}>
+                {text.replace(/\s+/g, ' ')}
+              </UserText>
+            )}
+          </View>
           <UnreadBadge count={unreadCount} />
         </View>
       </View>
@@ -90,9 +107,17 @@ const styles = StyleSheet.create({
     minHeight: 20,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  text: { flex: 1 },
+  title: { flexShrink: 1 },
   unreadTitle: { fontWeight: '700' },
-  preview: { fontWeight: '400' },
+  preview: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  previewText: { flexShrink: 1, fontWeight: '400' },
+  prefix: { flexShrink: 0, maxWidth: '50%' },
 });

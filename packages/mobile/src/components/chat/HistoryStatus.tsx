@@ -15,9 +15,7 @@ interface HistoryStatusProps {
   thread: Thread;
 }
 
-export function HistoryStatus({
-  thread: { error, isFetching, loadEarlierMessages },
-}: HistoryStatusProps): ReactElement {
+export function HistoryStatus({ thread }: HistoryStatusProps): ReactElement {
   const { t } = useTranslation();
   const isOffline = useAppSelector(selectIsOffline);
 
@@ -28,9 +26,7 @@ export function HistoryStatus({
           {t('chat.earlierOffline')}
         </AppText>
       ) : (
-        <QueryState query={{ error, isFetching, refetch: loadEarlierMessages }}>
-          {() => null}
-        </QueryState>
+        <QueryState query={thread}>{() => null}</QueryState>
       )}
     </View>
   );

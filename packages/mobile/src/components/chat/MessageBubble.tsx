@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { defineStyles, useThemedStyles } from '../../context/AppearanceContext';
-import { getTextDirection, isEmojiOnly } from '../../helpers/chat/messageText';
+import { isEmojiOnly } from '../../helpers/chat/messageText';
 import type {
   DeliveryStatus,
   ThreadMessage,
@@ -16,6 +16,7 @@ import { useFormatters } from '../../hooks/common/useFormatters';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Icon, type IconGlyph } from '../common/Icon';
+import { UserText } from '../common/UserText';
 
 interface MessageBubbleProps {
   message: ThreadMessage;
@@ -51,14 +52,13 @@ export function MessageBubble({
           (isOwn ? styles.ownContinued : styles.receivedContinued),
       ]}
     >
-      <AppText
+      <UserText
         variant={isEmojiOnly(text) ? 'brand' : 'body'}
         color={isOwn ? 'onFill' : 'text'}
         selectable={isSelectable}
-        style={[styles.text, { writingDirection: getTextDirection(text) }]}
       >
         {text}
-      </AppText>
+      </UserText>
       <View style={styles.details}>
         <AppText variant="detail" color={isOwn ? 'onFill' : 'secondaryText'}>
           {formatClockTime(sentAt)}
@@ -96,6 +96,5 @@ const createStyles = defineStyles(palette => ({
   },
   ownContinued: { borderTopEndRadius: SENDER_SIDE_RADIUS },
   receivedContinued: { borderTopStartRadius: SENDER_SIDE_RADIUS },
-  text: { maxWidth: '100%' },
   details: { flexDirection: 'row', alignItems: 'center', gap: 3 },
 }));

@@ -82,7 +82,7 @@ export function MessageList({
           isComplete ? null : <HistoryStatus thread={thread} />
         }
         onStartReachedThreshold={1}
-        onStartReached={isComplete ? undefined : loadEarlierMessages}
+        onStartReached={loadEarlierMessages}
         onScroll={event => handleScroll(event.nativeEvent)}
         renderItem={({ item: row }) => (
           <MessageRow
@@ -107,6 +107,7 @@ export function MessageList({
         <ReactionOverlay
           message={selectedMessage}
           users={users}
+          isGroup={conversation.type !== 'direct'}
           bubbleTop={selection?.top}
           onClose={() => setSelection(undefined)}
         />

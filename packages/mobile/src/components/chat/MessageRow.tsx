@@ -18,6 +18,7 @@ import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { FailedMessageActions } from './FailedMessageActions';
 import { MessageBubble } from './MessageBubble';
+import { AVATAR_COLUMN_WIDTH, MessageColumn } from './MessageColumn';
 import { ReactionChips } from './ReactionChips';
 import { DaySeparator, UnreadSeparator } from './ThreadSeparators';
 
@@ -30,8 +31,6 @@ interface MessageRowProps {
 }
 
 const AVATAR_SIZE = 28;
-const AVATAR_COLUMN_WIDTH = AVATAR_SIZE + spacing.sm;
-const OPPOSITE_MARGIN = 48;
 const LONG_PRESS_DURATION_MS = 350;
 
 export function MessageRow({
@@ -44,7 +43,8 @@ export function MessageRow({
   const { formatClockTime } = useFormatters();
   const { message, isFirstInGroup } = row;
   const isOwn = message.senderId === useSession().userId;
-  const isSenderShown = !isOwn && conversation.type !== 'direct';
+  const isGroup = conversation.type !== 'direct';
+  const isSenderShown = isGroup && !isOwn;
   const canReact = conversation.canSend && message.status === 'sent';
   const senderName = isOwn ? t('common.you') : getDisplayName(sender, t);
   const labelParts = [
@@ -63,12 +63,10 @@ export function MessageRow({
     <View style={styles.row}>
       {row.isFirstOfDay && <DaySeparator time={message.sentAt} />}
       {row.isFirstUnread && <UnreadSeparator />}
-      <View
-        style={[
-          isOwn ? styles.own : styles.received,
-          isSenderShown && styles.besideAvatar,
-          isFirstInGroup && styles.firstInGroup,
-        ]}
+      <MessageColumn
+        isOwn={isOwn}
+        isGroup={isGroup}
+        style={isFirstInGroup && styles.firstInGroup}
       >
         {isSenderShown && isFirstInGroup && (
           <AppText
@@ -105,16 +103,13 @@ export function MessageRow({
         </GestureDetector>
         <ReactionChips message={message} isDisabled={!canReact} />
         <FailedMessageActions message={message} />
-      </View>
+      </MessageColumn>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.md, paddingTop: 2 },
-  own: { alignItems: 'flex-end', paddingStart: OPPOSITE_MARGIN },
-  received: { alignItems: 'flex-start', paddingEnd: OPPOSITE_MARGIN },
-  besideAvatar: { paddingStart: AVATAR_COLUMN_WIDTH },
   firstInGroup: { paddingTop: spacing.sm },
   senderName: {
     maxWidth: '100%',

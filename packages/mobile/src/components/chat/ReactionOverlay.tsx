@@ -28,11 +28,13 @@ import { radii, spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { useModalLayer } from '../common/useModalLayer';
 import { MessageBubble } from './MessageBubble';
+import { MessageColumn } from './MessageColumn';
 import { PALETTE_HEIGHT, ReactionPalette } from './ReactionPalette';
 
 interface ReactionOverlayProps {
   message: ThreadMessage;
   users: UserSummary[];
+  isGroup: boolean;
   /** The bubble keeps this offset in the window, unless the content would then not fit. */
   bubbleTop?: number;
   onClose(): void;
@@ -43,6 +45,7 @@ const ENTERING_ANIMATION = FadeIn.duration(120);
 export function ReactionOverlay({
   message,
   users,
+  isGroup,
   bubbleTop,
   onClose,
 }: ReactionOverlayProps): ReactElement {
@@ -92,9 +95,11 @@ export function ReactionOverlay({
           ]}
         />
         <ReactionPalette message={message} onSelect={handleSelect} />
-        <ScrollView alwaysBounceVertical={false} style={styles.bubble}>
-          <MessageBubble message={message} isOwn={isOwn} isSelectable />
-        </ScrollView>
+        <MessageColumn isOwn={isOwn} isGroup={isGroup} style={styles.column}>
+          <ScrollView alwaysBounceVertical={false} style={styles.bubble}>
+            <MessageBubble message={message} isOwn={isOwn} isSelectable />
+          </ScrollView>
+        </MessageColumn>
         {groups.length > 0 && (
           <View style={styles.groups}>
             {groups.map(({ emoji, userIds }) => (
@@ -117,9 +122,11 @@ const createStyles = defineStyles(palette => ({
     backgroundColor: palette.backdrop,
   },
   spacer: { flexShrink: 1 },
-  bubble: { flexGrow: 0, flexShrink: 0, maxWidth: '86%', maxHeight: '45%' },
+  column: { maxHeight: '45%' },
+  bubble: { flexGrow: 0, maxWidth: '100%' },
   groups: {
-    maxWidth: '86%',
+    minWidth: '50%',
+    maxWidth: '100%',
     gap: spacing.sm,
     padding: spacing.md,
     borderRadius: radii.floatingCard,

@@ -6,10 +6,12 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { UserText } from './UserText';
 
 export interface ScreenHeaderProps {
   title?: string;
   subtitle?: string;
+  /** With it, `title` is a name that a user chose. */
   avatar?: ReactNode;
   actions?: ReactNode;
   /** Absent on a tab. */
@@ -36,15 +38,21 @@ export function ScreenHeader({
       )}
       {avatar ? <View style={styles.avatar}>{avatar}</View> : null}
       <View style={styles.titles}>
-        {title !== undefined && (
-          <AppText
-            role="heading"
-            variant={avatar ? 'sheetTitle' : 'screenTitle'}
-            numberOfLines={avatar ? 1 : 2}
-          >
-            {title}
-          </AppText>
-        )}
+        {title !== undefined &&
+          (avatar ? (
+            <UserText
+              role="heading"
+              variant="sheetTitle"
+              numberOfLines={1}
+              style={styles.name}
+            >
+              {title}
+            </UserText>
+          ) : (
+            <AppText role="heading" variant="screenTitle" numberOfLines={2}>
+              {title}
+            </AppText>
+          ))}
         {subtitle !== undefined && (
           <AppText variant="secondary" numberOfLines={1}>
             {subtitle}
@@ -67,4 +75,5 @@ const styles = StyleSheet.create({
   withoutBackButton: { paddingStart: spacing.gutter },
   avatar: { marginEnd: spacing.xs },
   titles: { flex: 1 },
+  name: { alignSelf: 'flex-start' },
 });

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { getUser } from '../../helpers/chat/conversationText';
 import { mergeThreadMessages } from '../../helpers/chat/threadMessages';
-import { isolateText } from '../../helpers/formatting/bidirectionalText';
 import { getDisplayName } from '../../helpers/users';
 import type { ConversationResponse } from '../../services/api/generatedApi';
 import { selectDraft } from '../../store/chat/chatSlice';
@@ -15,8 +14,11 @@ import { useOutboxEntries } from './useOutboxEntries';
 import { useTypingLabel } from './useTypingLabel';
 
 interface ConversationPreview {
-  text: string;
-  color: ColorName;
+  /** In the app's language: a status, or the sender of `text`. */
+  label?: string;
+  /** What a user wrote. */
+  text?: string;
+  color?: ColorName;
 }
 
 export function useConversationPreview(
@@ -35,36 +37,30 @@ export function useConversationPreview(
   const message =
     messages.find(({ status }) => status === 'failed') ?? messages.at(-1);
 
-  function buildPreview(
-    prefix: string,
-    text: string,
-    color: ColorName = 'secondaryText'
-  ): ConversationPreview {
-    return { text: t('chat.preview', { prefix, text }), color };
-  }
-
   if (typingLabel) {
-    return { text: typingLabel, color: 'accent' };
+    return { label: typingLabel, color: 'accent' };
   }
   if (message?.status === 'failed') {
-    return buildPreview(t('chat.status.failed'), message.text, 'danger');
+    return {
+      label: t('chat.status.failed'),
+      text: message.text,
+      color: 'danger',
+    };
   }
   if (draft) {
-    return buildPreview(t('chat.draft'), draft, 'warning');
+    return { label: t('chat.draft'), text: draft, color: 'warning' };
   }
   if (!message) {
-    return { text: t('chat.noMessages'), color: 'secondaryText' };
+    return { label: t('chat.noMessages') };
   }
-  if (message.senderId === userId) {
-    const prefix = t(
-      message.status === 'sending' ? 'chat.status.sending' : 'common.you'
-    );
-    return buildPreview(prefix, message.text);
+  const { senderId, status, text } = message;
+  if (senderId === userId) {
+    return {
+      label: t(status === 'sending' ? 'chat.status.sending' : 'common.you'),
+      text,
+    };
   }
   return type === 'direct'
-    ? { text: isolateText(message.text), color: 'secondaryText' }
-    : buildPreview(
-        getDisplayName(getUser(users, message.senderId), t),
-        message.text
-      );
+    ? { text }
+    : { label: getDisplayName(getUser(users, senderId), t), text };
 }

@@ -1,6 +1,6 @@
 // A thread's messages: the loaded pages, or else the offline copy, followed by the outbox.
 
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import {
   mergeThreadMessages,
@@ -22,6 +22,7 @@ export interface Thread {
   isComplete: boolean;
   isFetching: boolean;
   error: unknown;
+  refetch(): void;
   loadEarlierMessages(): void;
 }
 
@@ -32,7 +33,8 @@ export function useThread(conversationId: string): Thread {
     selectOfflinePage(state, conversationId)
   );
   const entries = useOutboxEntries(conversationId);
-  const { data, error, isFetching } = query;
+  const { data, error, fetchNextPage, hasNextPage, isFetching } = query;
+  const [reachedMessageId, setReachedMessageId] = useState<string>();
 
   const pages = useMemo(
     () => data?.pages ?? (offlinePage ? [offlinePage] : []),
@@ -43,6 +45,15 @@ export function useThread(conversationId: string): Thread {
     [entries, pages, userId]
   );
   const users = useMemo(() => pages.flatMap(page => page.users), [pages]);
+  const oldestMessageId = messages[0]?.id;
+  const isStartReached = reachedMessageId === oldestMessageId;
+
+  // An effect, because the user can reach the start during another request or while offline.
+  useEffect(() => {
+    if (isStartReached && hasNextPage && !isFetching && !error) {
+      fetchNextPage();
+    }
+  }, [error, fetchNextPage, hasNextPage, isFetching, isStartReached]);
 
   return {
     messages,
@@ -50,6 +61,7 @@ export function useThread(conversationId: string): Thread {
     isComplete: pages.at(-1)?.nextCursor === null,
     isFetching,
     error,
-    loadEarlierMessages: () => (data ? query.fetchNextPage() : query.refetch()),
+    refetch: query.refetch,
+    loadEarlierMessages: () => setReachedMessageId(oldestMessageId),
   };
 }

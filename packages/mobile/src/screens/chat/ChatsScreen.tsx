@@ -6,6 +6,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { ConversationRow } from '../../components/chat/ConversationRow';
 import { NewMessageSheet } from '../../components/chat/NewMessageSheet';
@@ -13,7 +14,9 @@ import { EmptyState } from '../../components/common/EmptyState';
 import { IconButton } from '../../components/common/IconButton';
 import { QueryState } from '../../components/common/QueryState';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
+import { PermissionNotice } from '../../components/permissions/PermissionNotice';
 import { useListConversationsQuery } from '../../services/api/generatedApi';
+import { spacing } from '../../theme/tokens';
 
 /** Otherwise a conversation that moves to the top would be scrolled out of view. */
 const FIXED_SCROLL_POSITION = { disabled: true };
@@ -46,6 +49,13 @@ export function ChatsScreen(): ReactElement {
               data={conversations}
               keyExtractor={({ id }) => id}
               maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
+              ListHeaderComponent={
+                <PermissionNotice
+                  name="notifications"
+                  message={t('chat.notificationsOff')}
+                />
+              }
+              ListHeaderComponentStyle={styles.notice}
               renderItem={({ item }) => (
                 <ConversationRow
                   conversation={item}
@@ -74,3 +84,7 @@ export function ChatsScreen(): ReactElement {
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: spacing.gutter },
+});

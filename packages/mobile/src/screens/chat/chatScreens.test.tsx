@@ -17,8 +17,10 @@ import {
   buildRefusal,
   type SeededResponses,
 } from '../../../dev/servers/FakeHttpServer';
+import { pressControl } from '../../../dev/testing/pressControl';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import type { TestApp } from '../../../dev/testing/TestApp';
+import { typeText } from '../../../dev/testing/typeText';
 import type { TypingEvent } from '../../services/api/generatedApi';
 import { ChatsScreen } from './ChatsScreen';
 import { ThreadScreen } from './ThreadScreen';
@@ -45,21 +47,9 @@ async function renderThread(responses: SeededResponses = {}) {
   return app;
 }
 
-function pressButton(app: TestApp, name: string | RegExp) {
-  return app.runAndWait(() =>
-    fireEvent.press(screen.getByRole('button', { name }))
-  );
-}
-
-function typeDraft(app: TestApp, text: string) {
-  return app.runAndWait(() =>
-    fireEvent.changeText(screen.getByLabelText('Message'), text)
-  );
-}
-
 async function sendMessage(app: TestApp, text: string) {
-  await typeDraft(app, text);
-  await pressButton(app, 'Send');
+  await typeText(app, 'Message', text);
+  await pressControl(app, 'Send');
 }
 
 describe('Chats', () => {
@@ -77,9 +67,18 @@ describe('Chats', () => {
 
     expect(
       screen.getByLabelText(
-        /^Family, 2 unread messages, Karim: Where are you\?/
+        /^Family, 2 unread messages, Karim, Where are you\?/
       )
     ).toBeOnTheScreen();
+  });
+
+  test('denied notifications are explained above the list', async () => {
+    await renderScreen(ChatsScreen, {
+      device: { permissions: { notifications: 'denied' } },
+      responses: { listConversations: [buildConversation()] },
+    });
+
+    expect(screen.getByText(/^Notifications are off/)).toBeOnTheScreen();
   });
 
   test('New message opens the thread of the chosen contact', async () => {
@@ -88,8 +87,8 @@ describe('Chats', () => {
       responses: { listContacts },
     });
 
-    await pressButton(app, 'New message');
-    await pressButton(app, 'Karim');
+    await pressControl(app, 'New message');
+    await pressControl(app, 'Karim');
 
     expect(app.navigationActions).toMatchObject([
       {
@@ -130,7 +129,7 @@ describe('sending', () => {
     await sendMessage(app, 'Hello');
     scriptChatReplies(app.socket);
 
-    await pressButton(app, 'Try again');
+    await pressControl(app, 'Try again');
 
     expect(screen.getByLabelText(/Hello.*Sent$/)).toBeOnTheScreen();
   });
@@ -149,7 +148,7 @@ describe('sending', () => {
   test('2,001 characters cannot be sent, and the composer says why', async () => {
     const app = await renderThread();
 
-    await typeDraft(app, 'a'.repeat(2001));
+    await typeText(app, 'Message', 'a'.repeat(2001));
 
     expect(
       screen.getByText('Too long: 2001 characters out of 2000.')
@@ -159,7 +158,7 @@ describe('sending', () => {
 
   test('a draft survives a restart', async () => {
     const app = await renderThread();
-    await typeDraft(app, 'Half a thought');
+    await typeText(app, 'Message', 'Half a thought');
 
     await app.restartApp();
 
@@ -237,6 +236,29 @@ describe('reading', () => {
     expect(screen.getByText('Where are you?')).toBeOnTheScreen();
   });
 
+  test('earlier messages that were out of reach load after reconnecting', async () => {
+    const newestPage = buildMessagePage([buildMessage()], buildTimestamp(-1));
+    const earlierPage = buildMessagePage([
+      buildMessage({
+        id: 'message-0',
+        text: 'Good morning',
+        sentAt: buildTimestamp(-9),
+      }),
+    ]);
+    const app = await renderThread({
+      listMessages: ({ query }) =>
+        query.before ? buildRefusal(400, 'bad_request') : newestPage,
+    });
+    await app.setOnline(false);
+    app.http.seedResponses({
+      listMessages: ({ query }) => (query.before ? earlierPage : newestPage),
+    });
+
+    await app.setOnline(true);
+
+    expect(screen.getByText('Good morning')).toBeOnTheScreen();
+  });
+
   test('Try again loads a history that failed', async () => {
     const app = await renderThread({
       listMessages: () => buildRefusal(400, 'bad_request'),
@@ -245,7 +267,7 @@ describe('reading', () => {
       listMessages: buildMessagePage([buildMessage()]),
     });
 
-    await pressButton(app, 'Try again');
+    await pressControl(app, 'Try again');
 
     expect(screen.getByText('Where are you?')).toBeOnTheScreen();
   });
@@ -265,7 +287,7 @@ describe('reactions', () => {
         }
       )
     );
-    await pressButton(app, '👍');
+    await pressControl(app, '👍');
 
     expect(screen.getByLabelText('👍 2')).toBeSelected();
   });
@@ -274,7 +296,7 @@ describe('reactions', () => {
     const app = await renderThread();
     await app.sendEvents(buildReactionEvent({ userId: OWN_USER_ID }));
 
-    await pressButton(app, '👍 1');
+    await pressControl(app, '👍 1');
 
     expect(app.socket.listReceivedEvents('reaction.remove')).toHaveLength(1);
     expect(screen.queryByText('👍')).toBeNull();
@@ -285,7 +307,7 @@ describe('reactions', () => {
     await app.sendEvents(buildReactionEvent());
     await app.setOnline(false);
 
-    await pressButton(app, '👍 1');
+    await pressControl(app, '👍 1');
 
     expect(screen.getByLabelText('👍 2')).toBeOnTheScreen();
   });
@@ -295,10 +317,10 @@ describe('typing', () => {
   test('is announced at most once in 3 seconds', async () => {
     const app = await renderThread();
 
-    await typeDraft(app, 'H');
-    await typeDraft(app, 'He');
+    await typeText(app, 'Message', 'H');
+    await typeText(app, 'Message', 'He');
     await app.advanceTime(3000);
-    await typeDraft(app, 'Hey');
+    await typeText(app, 'Message', 'Hey');
 
     expect(app.socket.listReceivedEvents('typing')).toHaveLength(2);
   });

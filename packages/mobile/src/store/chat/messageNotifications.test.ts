@@ -1,5 +1,7 @@
 // When a message notification appears, and when it leaves the tray.
 
+import { AccessibilityInfo } from 'react-native';
+
 import {
   buildConversation,
   CONVERSATION_ID,
@@ -53,6 +55,17 @@ test('the thread on the screen causes no notification', async () => {
   await app.sendEvents(buildNotificationEvent());
 
   expect(app.device.localNotifications.displayed).toEqual([]);
+});
+
+test('a message in the thread on the screen is announced to a screen reader', async () => {
+  const app = await startApp();
+  app.store.dispatch(threadOpened(CONVERSATION_ID));
+
+  await app.sendEvents(buildNotificationEvent({ preview: 'At the gate' }));
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Karim, At the gate'
+  );
 });
 
 test('an open thread causes a notification while the app is in the background', async () => {

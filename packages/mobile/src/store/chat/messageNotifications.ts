@@ -1,5 +1,7 @@
 // One notification per conversation: its newest message, until the user has read it.
 
+import { AccessibilityInfo } from 'react-native';
+
 import { buildLink } from '../../config/links';
 import type { MessageNotification } from '../../services/api/generatedApi';
 import type { ListenerContext } from '../listenerContext';
@@ -33,7 +35,6 @@ export function describeMessageNotification(
   };
 }
 
-/** The server cannot withdraw a notification that it has already purged as delivered. */
 export function startMessageNotificationListeners({
   device,
   getState,
@@ -46,6 +47,19 @@ export function startMessageNotificationListeners({
     );
   }
 
+  // A screen reader would otherwise miss a message that arrives in the open thread.
+  onServerEvent('notification', ({ notification: { content } }) => {
+    if (
+      content.type === 'message_received' &&
+      content.conversationId === selectVisibleConversationId(getState())
+    ) {
+      AccessibilityInfo.announceForAccessibility(
+        `${content.name}, ${content.preview}`
+      );
+    }
+  });
+
+  // The server cannot withdraw a notification that it has already purged as delivered.
   onAction(threadOpened.match, ({ payload }) => cancelNotification(payload));
   onServerEvent(
     'read',
