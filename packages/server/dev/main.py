@@ -48,7 +48,7 @@ def build_commands(npm_path: str) -> dict[str, list[str]]:
         "Valhalla": build_sawa_command("serve-routing"),
         "The API": [sys.executable, "-m", "uvicorn", "dev.api:app", *api_options, *reload_options],
         "Celery": build_worker_command("dev.worker", STATE_DIRECTORY),
-        "Metro": [npm_path, f"--prefix={PROJECT_DIRECTORY}", "run", "dev", "-w", "packages/mobile"],
+        "Metro": [npm_path, f"--prefix={PROJECT_DIRECTORY / 'packages' / 'mobile'}", "run", "dev"],
     }
 
 

@@ -7,6 +7,7 @@ import time
 from collections.abc import Iterator, Mapping, Sequence
 from contextlib import contextmanager, suppress
 from pathlib import Path
+from typing import BinaryIO
 
 import httpx2
 import psutil
@@ -38,6 +39,7 @@ def build_worker_command(app_path: str, state_directory: Path) -> list[str]:
     """Return the command of one worker that serves every queue and runs the schedule."""
     options = [
         "--pool=threads",
+        "--concurrency=8",
         f"--queues={','.join({job.queue for job in JOBS})}",
         "--beat",
         f"--schedule={state_directory / 'celerybeat-schedule'}",
@@ -72,12 +74,16 @@ def stop_process(process: Process) -> None:
 
 @contextmanager
 def run_process(
-    command: Sequence[str],
-    environment: Mapping[str, str],
-    working_directory: Path = SERVER_DIRECTORY,
+    command: Sequence[str], environment: Mapping[str, str], log_file: BinaryIO | None = None
 ) -> Iterator[Process]:
+    """Without `log_file`, the process writes to this one's stdout and stderr."""
     process = subprocess.Popen(
-        command, cwd=working_directory, env={**os.environ, **environment}, stdin=subprocess.DEVNULL
+        command,
+        cwd=SERVER_DIRECTORY,
+        env={**os.environ, **environment},
+        stdin=subprocess.DEVNULL,
+        stdout=log_file,
+        stderr=log_file,
     )
     try:
         yield process

@@ -34,13 +34,13 @@ class Person:
         return User(id=self.id, **vars(self), created_at=now)
 
 
-MOTHER = Person("Leila Haddad", "leila@example.com", "+33639980101")
-FATHER = Person("Omar Haddad", "omar@example.com", "+33639980102")
-CHILD = Person("Yara", None, "+33639980103")
-GRANDMOTHER = Person("فاطمة", "fatima@example.com", "+33639980104", Locale.AR)
+MOTHER = Person("Leila Haddad", "leila@example.com", "+33465710101")
+FATHER = Person("Omar Haddad", "omar@example.com", "+33465710102")
+CHILD = Person("Yara", None, "+33465710103")
+GRANDMOTHER = Person("فاطمة", "fatima@example.com", "+33465710104", Locale.AR)
 FRIENDS = [
-    Person("Camille Moreau", "camille@example.com", "+33639980105", Locale.FR),
-    Person("Sam Okafor", "sam@example.com", "+33639980106"),
+    Person("Camille Moreau", "camille@example.com", "+33465710105", Locale.FR),
+    Person("Sam Okafor", "sam@example.com", "+33465710106"),
 ]
 PEOPLE = [MOTHER, FATHER, CHILD, GRANDMOTHER, *FRIENDS]
 FAMILY_CIRCLE = CircleCreateRequest(id=derive_seed_id("circle"), name="Haddad family")

@@ -4,7 +4,7 @@ from collections.abc import AsyncIterator, Iterator
 from datetime import datetime
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.requests import HTTPConnection
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from pydantic import SecretStr
@@ -15,6 +15,7 @@ from sawa.errors.base import AccountPendingError
 from sawa.models.users import User
 from sawa.realtime.gateway import Gateway
 from sawa.runtime import Runtime
+from sawa.services.account_lock import acquire_shared_account_lock
 from sawa.services.authentication import (
     Caller,
     TokenClaims,
@@ -81,7 +82,9 @@ async def get_token_claims(
 ClaimsDep = Annotated[TokenClaims, Depends(get_token_claims)]
 
 
-def get_caller(claims: ClaimsDep, session: SessionDep, now: NowDep) -> Caller:
+def get_caller(request: Request, claims: ClaimsDep, session: SessionDep, now: NowDep) -> Caller:
+    if request.method != "GET":
+        acquire_shared_account_lock(session, claims.user_id)
     return authenticate_caller(session, claims, now)
 
 

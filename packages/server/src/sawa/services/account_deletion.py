@@ -6,18 +6,22 @@ from uuid import UUID
 from sqlmodel import Session, SQLModel, col, delete, func, select, update
 
 from sawa.models.approvals import Approval
+from sawa.models.notifications import Notification
 from sawa.models.outings import Outing, Participant
 from sawa.models.sessions import SignInChallenge
 from sawa.models.shares import LocationShare
 from sawa.models.users import User, UserStatus
+from sawa.services.account_lock import acquire_account_lock
 from sawa.services.approvals.requests import delete_approvals
 from sawa.services.authentication import Caller
 from sawa.services.circles.access import find_circle_ids, require_adult
 from sawa.services.circles.removal import end_membership
 from sawa.services.device_sessions import revoke_session, revoke_sessions
 from sawa.services.errands.cleanup import detach_former_member
+from sawa.services.notifications import withdraw_matching_notifications
 from sawa.services.outings.participation import remove_participant
 from sawa.services.profiles import publish_profile_change
+from sawa.services.rate_limits import delete_rate_counters
 from sawa.services.shares.lock import acquire_sharing_lock
 
 
@@ -46,6 +50,8 @@ def erase_account(session: Session, user: User, now: datetime) -> None:
         .values(audience=func.array_remove(LocationShare.audience, user.id))
     )
     session.exec(delete(SignInChallenge).filter_by(email=user.email))
+    withdraw_matching_notifications(session, col(Notification.actor_id) == user.id)
+    delete_rate_counters(session, user.id)
     delete_owned_rows(session, user.id)
     detach_former_member(session, user.id)
     user.sqlmodel_update(User(id=user.id, status=UserStatus.DELETED, created_at=now))
@@ -54,6 +60,7 @@ def erase_account(session: Session, user: User, now: datetime) -> None:
 def delete_own_account(session: Session, user: User, now: datetime) -> None:
     """Refuse a child, whose parent decides, and a parent whose children remain."""
     require_adult(user)
+    acquire_account_lock(session, user.id)
     acquire_sharing_lock(session)
     for circle_id in find_circle_ids(session, user.id):
         end_membership(session, circle_id, user.id, now)

@@ -12,6 +12,7 @@ from sawa.models.sessions import DeviceSession
 from sawa.models.users import User, UserRole, UserStatus
 from sawa.schemas.resources import ResourceName
 from sawa.services.account_deletion import erase_account
+from sawa.services.account_lock import acquire_account_lock
 from sawa.services.circles.access import get_child_circle_id, require_parent
 from sawa.services.circles.membership import add_member, publish_circle_change
 from sawa.services.device_sessions import revoke_sessions
@@ -66,7 +67,10 @@ def reassign_child(session: Session, parent_id: UUID, child_id: UUID, new_parent
 
 
 def delete_child(session: Session, parent_id: UUID, child_id: UUID, now: datetime) -> None:
-    acquire_sharing_lock(session)
     user = session.get(User, child_id)
-    if user is None or user.status != UserStatus.DELETED:
-        erase_account(session, get_own_child(session, parent_id, child_id), now)
+    if user and user.status == UserStatus.DELETED:
+        return
+    acquire_account_lock(session, get_own_child(session, parent_id, child_id).id)
+    acquire_sharing_lock(session)
+    # Read again, since the child may have been reassigned while this waited for the locks.
+    erase_account(session, get_own_child(session, parent_id, child_id), now)

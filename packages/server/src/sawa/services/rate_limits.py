@@ -57,5 +57,9 @@ def enforce_rate_limit(
         )
 
 
+def delete_rate_counters(session: Session, user_id: UUID) -> None:
+    session.exec(delete(RateCounter).where(col(RateCounter.key).endswith(f":{user_id}")))
+
+
 def delete_expired_rate_counters(session: Session, now: datetime) -> None:
     session.exec(delete(RateCounter).where(col(RateCounter.resets_at) <= now))

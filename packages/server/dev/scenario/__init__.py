@@ -1,0 +1,1 @@
+"""One family's use of every HTTP operation, which a benchmark times and the tests mutate."""
