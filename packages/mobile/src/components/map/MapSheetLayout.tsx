@@ -4,7 +4,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -53,7 +53,7 @@ export function MapSheetLayout({
 }: MapSheetLayoutProps): ReactElement {
   const styles = useThemedStyles(createStyles);
   const insets = useScreenInsets();
-  const [height, setHeight] = useState(0);
+  const [height, setHeight] = useState(useWindowDimensions().height);
   const [isCollapsed, setIsCollapsed] = useState(false);
   const snapPoints = useMemo(
     () => snapPercents.map(percent => `${percent}%`),
@@ -72,9 +72,7 @@ export function MapSheetLayout({
     <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
       <View
         style={styles.mapArea}
-        onLayout={({ nativeEvent }) =>
-          setHeight(current => nativeEvent.layout.height || current)
-        }
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       >
         <FittedMapCanvas
           focus={focus}
@@ -97,25 +95,28 @@ export function MapSheetLayout({
         >
           {floatingActions}
         </Animated.View>
-        <BottomSheet
-          index={1}
-          snapPoints={snapPoints}
-          animatedPosition={sheetTop}
-          animateOnMount={false}
-          enableDynamicSizing={false}
-          // The defaults would make the sheet one English-labelled element that hides its content.
-          accessible={false}
-          accessibilityLabel={null}
-          accessibilityRole={null}
-          backgroundComponent={SheetBackground}
-          handleComponent={SheetHandle}
-          onChange={index => setIsCollapsed(index === 0)}
-        >
-          <BottomSheetScrollView contentContainerStyle={styles.content}>
-            <OfflineNotice />
-            {children}
-          </BottomSheetScrollView>
-        </BottomSheet>
+        {/* The sheet loses its position in a container without height. */}
+        {height > 0 && (
+          <BottomSheet
+            index={1}
+            snapPoints={snapPoints}
+            animatedPosition={sheetTop}
+            animateOnMount={false}
+            enableDynamicSizing={false}
+            // The defaults would make the sheet one English-labelled element that hides its content.
+            accessible={false}
+            accessibilityLabel={null}
+            accessibilityRole={null}
+            backgroundComponent={SheetBackground}
+            handleComponent={SheetHandle}
+            onChange={index => setIsCollapsed(index === 0)}
+          >
+            <BottomSheetScrollView contentContainerStyle={styles.content}>
+              <OfflineNotice />
+              {children}
+            </BottomSheetScrollView>
+          </BottomSheet>
+        )}
       </View>
       {!insets.isAboveTabBar && <SosIndicator />}
       {!insets.isAboveTabBar && <SharingIndicator />}
