@@ -1,5 +1,4 @@
 // A bar above the tabs that names something running, and opens it.
-
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { defineStyles, useThemedStyles } from '../../context/AppearanceContext';
@@ -11,7 +10,8 @@ import { Touchable } from './Touchable';
 interface IndicatorBarProps {
   icon: IconGlyph;
   title: string;
-  detail: string;
+  detail?: string;
+  isEmergency?: boolean;
   onPress(): void;
 }
 
@@ -19,20 +19,30 @@ export function IndicatorBar({
   icon,
   title,
   detail,
+  isEmergency = false,
   onPress,
 }: IndicatorBarProps): ReactElement {
   const styles = useThemedStyles(createStyles);
-
+  const color = isEmergency ? 'onFill' : 'accent';
   return (
-    <Touchable onPress={() => onPress()} style={styles.bar}>
-      <Icon glyph={icon} color="accent" />
+    <Touchable
+      onPress={() => onPress()}
+      style={[styles.bar, isEmergency && styles.emergency]}
+    >
+      <Icon glyph={icon} color={color} />
       <View style={styles.texts}>
-        <AppText variant="row" color="accent" numberOfLines={1}>
+        <AppText
+          variant={isEmergency ? 'button' : 'row'}
+          color={color}
+          numberOfLines={detail === undefined ? undefined : 1}
+        >
           {title}
         </AppText>
-        <AppText variant="detail" color="accent">
-          {detail}
-        </AppText>
+        {detail !== undefined && (
+          <AppText variant="detail" color={color}>
+            {detail}
+          </AppText>
+        )}
       </View>
     </Touchable>
   );
@@ -48,5 +58,6 @@ const createStyles = defineStyles(palette => ({
     paddingVertical: spacing.xs,
     backgroundColor: palette.accentTint,
   },
+  emergency: { backgroundColor: palette.dangerFill },
   texts: { flex: 1 },
 }));
