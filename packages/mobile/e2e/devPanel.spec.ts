@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { createOuting } from './support/outings';
 
 test.beforeEach(async ({ page, previewPort, server }) => {
   await page.goto(
@@ -21,25 +22,15 @@ test('the panel moves the phone to the destination of its trip', async ({
   server,
 }) => {
   const [{ id: userId }] = await server.listSeededUsers();
-  const { api } = await server.signInAs(userId);
-  await api.createOuting({
-    id: crypto.randomUUID(),
+  await createOuting(server, await server.signInAs(userId), [], {
     title: 'Coffee',
-    kind: 'meetup',
     destLat: 36.0005,
     destLng: 10.0005,
-    destName: 'Corner café',
-    startAt: (await server.readClock()).toISOString(),
-    shareMode: 'trip',
-    inviteeIds: [],
   });
   const app = page.frameLocator('iframe');
   await app.getByText('Coffee').click();
   await app.getByRole('button', { name: 'Start my trip' }).click();
-  await app
-    .getByRole('dialog')
-    .getByRole('button', { name: /^Start/ })
-    .click();
+  await app.getByRole('button', { name: 'Start sharing' }).click();
   await expect(app.getByRole('dialog')).toBeHidden();
 
   await page.getByRole('button', { name: '120 km/h' }).click();

@@ -12,7 +12,7 @@ function renderEmail({ recipient, subject, body }: Email): ReactElement {
     <>
       <strong>{subject}</strong>
       <span className="hint">{recipient}</span>
-      {body}
+      <span>{body}</span>
     </>
   );
 }

@@ -39,7 +39,7 @@ export function NotificationBanner({
         onClick={() => notifications.pressNotification(newest)}
       >
         <strong>{newest.title}</strong>
-        {newest.body}
+        <span>{newest.body}</span>
       </button>
       {newest.action && (
         <button onClick={() => notifications.pressAction(newest)}>

@@ -15,7 +15,7 @@ export function NotificationsSection({
     return (
       <>
         <strong>{title}</strong>
-        {body}
+        <span>{body}</span>
         <div className="row">
           <button
             onClick={() => localNotifications.pressNotification(notification)}

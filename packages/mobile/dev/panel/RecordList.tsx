@@ -15,10 +15,6 @@ export function RecordList({
   if (records.length === 0) {
     return <p className="hint">{emptyText}</p>;
   }
-  const items = records.map((record, index) => (
-    <li key={index} dir="auto">
-      {record}
-    </li>
-  ));
+  const items = records.map((record, index) => <li key={index}>{record}</li>);
   return <ul>{items.reverse()}</ul>;
 }

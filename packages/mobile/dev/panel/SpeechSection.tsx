@@ -21,7 +21,9 @@ export function SpeechSection({ phone }: PhoneSectionProps): ReactElement {
         onSubmit={phrase => voiceRecognition.sayPhrase(phrase)}
       />
       <RecordList
-        records={speech.spokenTexts}
+        records={speech.spokenTexts.map((text, index) => (
+          <span key={index}>{text}</span>
+        ))}
         emptyText="The app has not spoken."
       />
     </Section>

@@ -122,3 +122,9 @@ body {
 .panel .hint {
   color: light-dark(#636366, #aeaeb2);
 }
+
+/* Unlike dir="auto", this skips an isolated name when it selects the direction. */
+span,
+strong {
+  unicode-bidi: plaintext;
+}
