@@ -158,6 +158,18 @@ describe('sending', () => {
     ]);
   });
 
+  test('does not wait for the unanswered end of an earlier SOS', async () => {
+    const app = await startCountdown();
+    app.http.seedResponses({ endSos: () => new Promise(jest.fn()) });
+    await app.runAndWait(() =>
+      app.store.dispatch(resolveOwnSos(buildSentSos()))
+    );
+
+    await app.advanceTime(5 * SECOND_MS);
+
+    expect(listSosRequests(app)).toHaveLength(1);
+  });
+
   test('forgets an unsent SOS on sign-out', async () => {
     const app = await startCountdown({ device: { isOnline: false } });
 

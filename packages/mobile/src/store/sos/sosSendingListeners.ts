@@ -8,37 +8,41 @@ import { selectIsSosCountingDown, selectQueuedSosId } from './sosSelectors';
 import { SOS_COUNTDOWN_SECONDS, sosCountdownAdvanced } from './sosSlice';
 import { sendQueuedSos, sendSosEnd } from './sosThunks';
 
+interface PendingRequest {
+  sosId: string;
+  thunk: AppThunk<Promise<void>>;
+}
+
 const RETRY_INTERVAL_MS = 5 * SECOND_MS;
 
 /** A new SOS goes before the end of an earlier one, which it replaces on the server. */
-function selectNextRequest(
-  state: RootState
-): AppThunk<Promise<void>> | undefined {
+function selectNextRequest(state: RootState): PendingRequest | undefined {
   if (!selectIsSessionActive(state)) {
     return undefined;
   }
-  const queuedSosId = selectQueuedSosId(state);
-  const [unsentEnd] = state.sos.unsentEnds;
-  return queuedSosId
-    ? sendQueuedSos(queuedSosId)
-    : unsentEnd && sendSosEnd(unsentEnd);
+  const sosId = selectQueuedSosId(state);
+  if (sosId) {
+    return { sosId, thunk: sendQueuedSos(sosId) };
+  }
+  const [end] = state.sos.unsentEnds;
+  return end && { sosId: end.sosId, thunk: sendSosEnd(end) };
 }
 
 export function startSosSendingListeners(context: ListenerContext): void {
   const { dispatch, getState } = context;
-  let isSending = false;
+  /** One request at a time per SOS, so that a cancellation cannot overtake its SOS. */
+  const inFlightSosIds = new Set<string>();
 
-  /** One at a time, so that a cancellation cannot overtake its SOS. */
   async function sendNextRequest(): Promise<void> {
     const request = selectNextRequest(getState());
-    if (isSending || !request) {
+    if (!request || inFlightSosIds.has(request.sosId)) {
       return;
     }
-    isSending = true;
+    inFlightSosIds.add(request.sosId);
     try {
-      await dispatch(request);
+      await dispatch(request.thunk);
     } finally {
-      isSending = false;
+      inFlightSosIds.delete(request.sosId);
     }
   }
 
