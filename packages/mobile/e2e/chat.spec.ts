@@ -19,6 +19,21 @@ async function createFamily(server: DevApiClient) {
   return { amira, karim, circle };
 }
 
+async function createFamilyWithNotes(server: DevApiClient, noteCount: number) {
+  const family = await createFamily(server);
+  const texts = Array.from(
+    { length: noteCount },
+    (_, index) => `Note ${index + 1}`
+  );
+  await createMessages(
+    server,
+    family.amira,
+    buildCircleConversationId(family.circle.id),
+    texts
+  );
+  return family;
+}
+
 async function openFamilyThread({ page }: Phone): Promise<void> {
   await page.getByLabel(/^Chats/).click();
   await page.getByRole('button', { name: /^The Saidis/ }).click();
@@ -143,14 +158,7 @@ test('a long thread opens at its end and loads earlier messages on scrolling', a
   server,
   openPhone,
 }) => {
-  const { amira, circle } = await createFamily(server);
-  const texts = Array.from({ length: 55 }, (_, index) => `Note ${index + 1}`);
-  await createMessages(
-    server,
-    amira,
-    buildCircleConversationId(circle.id),
-    texts
-  );
+  const { amira } = await createFamilyWithNotes(server, 55);
   const phone = await openPhone(amira);
   const { page } = phone;
 
@@ -164,4 +172,19 @@ test('a long thread opens at its end and loads earlier messages on scrolling', a
       timeout: 200,
     });
   }).toPass();
+});
+
+test('the last message stays in view when the window shrinks, as under a keyboard', async ({
+  server,
+  openPhone,
+}) => {
+  const { amira } = await createFamilyWithNotes(server, 20);
+  const phone = await openPhone(amira);
+  const lastMessage = phone.page.getByLabel(/^You: Note 20,/);
+  await openFamilyThread(phone);
+  await expect(lastMessage).toBeInViewport();
+
+  await phone.page.setViewportSize({ width: 360, height: 340 });
+
+  await expect(lastMessage).toBeInViewport({ ratio: 0.9 });
 });

@@ -12,7 +12,7 @@ import {
   usePalette,
   useThemedStyles,
 } from '../../context/AppearanceContext';
-import { getTextDirection } from '../../helpers/chat/messageText';
+import { getTextDirection } from '../../helpers/formatting/bidirectionalText';
 import { countCharacters } from '../../helpers/text';
 import { draftChanged, selectDraft } from '../../store/chat/chatSlice';
 import { queueMessage } from '../../store/chat/outboxSlice';

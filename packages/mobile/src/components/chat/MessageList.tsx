@@ -34,6 +34,7 @@ export function MessageList({
 }: MessageListProps): ReactElement {
   const { t } = useTranslation();
   const list = useRef<FlashListRef<ThreadRow>>(null);
+  const lastHeight = useRef(0);
   const [isScrolledBack, setIsScrolledBack] = useState(false);
   const [selection, setSelection] = useState<{
     messageId: string;
@@ -68,8 +69,19 @@ export function MessageList({
     setIsScrolledBack(distanceToEnd > layoutMeasurement.height / 2);
   }
 
+  /** Keeps the last message in view when the keyboard opens or the composer grows. */
+  function handleLayout(height: number): void {
+    if (height < lastHeight.current && !isScrolledBack) {
+      list.current?.scrollToEnd({ animated: false });
+    }
+    lastHeight.current = height;
+  }
+
   return (
-    <>
+    <View
+      onLayout={event => handleLayout(event.nativeEvent.layout.height)}
+      style={styles.container}
+    >
       <FlashList
         ref={list}
         data={rows}
@@ -112,11 +124,12 @@ export function MessageList({
           onClose={() => setSelection(undefined)}
         />
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { flex: 1 },
   content: { paddingBottom: spacing.sm },
   scrollButton: { position: 'absolute', bottom: spacing.md, end: spacing.md },
 });

@@ -2,7 +2,7 @@
 
 import type { ComponentProps, ReactElement } from 'react';
 
-import { getTextDirection } from '../../helpers/chat/messageText';
+import { getTextDirection } from '../../helpers/formatting/bidirectionalText';
 import { AppText } from './AppText';
 
 interface UserTextProps extends ComponentProps<typeof AppText> {

@@ -1,6 +1,7 @@
 // The direction and size of a message's text.
 
-import { getTextDirection, isEmojiOnly } from './messageText';
+import { getTextDirection } from '../formatting/bidirectionalText';
+import { isEmojiOnly } from './messageText';
 
 test.each([
   ['À bientôt يا ليلى', 'ltr'],

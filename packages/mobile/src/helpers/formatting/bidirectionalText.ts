@@ -3,6 +3,7 @@
 const LEFT_TO_RIGHT_ISOLATE = '\u2066';
 const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
+const LETTER = /\p{Letter}/u;
 const RIGHT_TO_LEFT_CHARACTER = /[\u0590-\u08ff]/;
 
 export function hasRightToLeftText(text: string): boolean {
@@ -25,4 +26,10 @@ export function isolateLeftToRightText(text: string): string {
 /** For text that is spoken, where direction has no meaning. */
 export function removeIsolates(text: string): string {
   return text.replace(/[\u2066-\u2069]/g, '');
+}
+
+/** The direction of the first letter, whatever the app's language. */
+export function getTextDirection(text: string): 'ltr' | 'rtl' {
+  const [firstLetter = ''] = LETTER.exec(text) ?? [];
+  return hasRightToLeftText(firstLetter) ? 'rtl' : 'ltr';
 }

@@ -1,4 +1,4 @@
-// Reads conversations and threads from the query cache.
+// Reads conversations from the query cache.
 
 import {
   generatedApi,
