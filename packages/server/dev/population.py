@@ -8,14 +8,13 @@ from itertools import pairwise
 from uuid import UUID, uuid4
 
 from pydantic import SecretStr
-from sawa.models.chat import Conversation, ConversationType, Message
-from sawa.services.chat.membership import format_conversation_id
 from sqlalchemy import Engine
 from sqlmodel import Session, SQLModel
 
 from dev.sample_town.landmarks import CENTRAL_STATION
 from sawa.database.bulk_copy import copy_rows
 from sawa.database.engine import open_transaction
+from sawa.models.chat import Conversation, ConversationType, Message
 from sawa.models.circles import Circle, CircleMember, CircleRole
 from sawa.models.contacts import Contact, ContactState
 from sawa.models.outings import (
@@ -30,6 +29,7 @@ from sawa.models.sessions import DeviceSession
 from sawa.models.shares import LocationShare
 from sawa.models.users import User, UserSettings
 from sawa.services.authentication import encode_session_token
+from sawa.services.chat.membership import format_conversation_id
 from sawa.services.outings.state import OUTING_WINDOW
 
 FAMILY_SIZE = 5

@@ -15,6 +15,7 @@ ENTRY_POINTS = ["sawa.main", "sawa.worker"]
 @pytest.fixture(autouse=True)
 def production_environment(monkeypatch, settings):
     monkeypatch.setattr("sawa.config.logs.configure_logging", lambda: None)
+    monkeypatch.setattr("sawa.adapters.http_server.tune_interpreter", lambda: None)
     for name, value in export_settings(settings).items():
         monkeypatch.setenv(name, value)
 

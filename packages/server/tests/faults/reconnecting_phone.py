@@ -5,13 +5,13 @@ from contextlib import contextmanager, suppress
 from itertools import cycle
 from threading import Event, Thread
 
-from tests.threads import build_send_event
 from websockets.exceptions import WebSocketException
 from websockets.sync.client import connect
 
 from sawa.adapters.clock import SystemClock
 from tests.phones import Phone
 from tests.polling import wait_until
+from tests.threads import build_send_event
 
 SEND_INTERVAL_SECONDS = 0.25
 # Far enough apart that each move makes an estimate due.

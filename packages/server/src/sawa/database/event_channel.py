@@ -12,7 +12,7 @@ EVENT_CHANNEL = "sawa_events"
 CHUNK_SIZE_BYTES = 7_900
 
 NOTIFY_STATEMENT = text(
-    "SELECT pg_notify(:channel, payload) FROM unnest(CAST(:payloads AS text[])) AS payload"
+    r"SELECT pg_notify(:channel, payload) FROM unnest(string_to_array(:lines, E'\n')) AS payload"
 )
 
 
@@ -35,7 +35,9 @@ def send_deliveries(session: Session, deliveries: Sequence[Delivery]) -> None:
         f"{nonce}:{len(offsets) - number}:{ascii_json[offset : offset + CHUNK_SIZE_BYTES]}"
         for number, offset in enumerate(offsets, start=1)
     ]
-    session.connection().execute(NOTIFY_STATEMENT, {"channel": EVENT_CHANNEL, "payloads": payloads})
+    # The JSON holds no line break. An array parameter would escape each of its quotes in Python.
+    lines = "\n".join(payloads)
+    session.connection().execute(NOTIFY_STATEMENT, {"channel": EVENT_CHANNEL, "lines": lines})
 
 
 class DeliveryDecoder:

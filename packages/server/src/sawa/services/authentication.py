@@ -6,7 +6,7 @@ from uuid import UUID
 
 from jose import JWTError, jwt
 from pydantic import SecretStr
-from sqlmodel import Session, select
+from sqlmodel import Session, bindparam, col, select
 
 from sawa.errors.base import UnauthenticatedError
 from sawa.helpers.digests import compute_keyed_digest
@@ -17,6 +17,15 @@ TOKEN_ALGORITHM = "HS256"
 SESSION_IDLE_TIMEOUT = timedelta(days=90)
 # Keeps ordinary requests from writing to the session row.
 LAST_USED_RESOLUTION = timedelta(hours=1)
+
+CALLER_QUERY = (
+    select(DeviceSession, User)
+    .join(User)
+    .where(
+        col(DeviceSession.id) == bindparam("session_id"),
+        col(DeviceSession.last_used_at) > bindparam("idle_since"),
+    )
+)
 
 
 @dataclass(frozen=True)
@@ -57,14 +66,8 @@ def decode_session_token(token: str, secret_key: SecretStr) -> TokenClaims:
 
 
 def authenticate_caller(session: Session, claims: TokenClaims, now: datetime) -> Caller:
-    row = session.exec(
-        select(DeviceSession, User)
-        .join(User)
-        .where(
-            DeviceSession.id == claims.session_id,
-            DeviceSession.last_used_at > now - SESSION_IDLE_TIMEOUT,
-        )
-    ).first()
+    parameters = {"session_id": claims.session_id, "idle_since": now - SESSION_IDLE_TIMEOUT}
+    row = session.exec(CALLER_QUERY, params=parameters).first()
     if row is None:
         raise UnauthenticatedError("The session is revoked or expired")
     device_session, user = row

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import Session, col, delete, exists, literal, or_, select
+from sqlmodel import Session, bindparam, col, delete, exists, literal, or_, select
 
 from sawa.models.notifications import Notification, NotificationReceipt
 from sawa.models.sessions import DeviceSession
@@ -17,6 +17,19 @@ from sawa.services.events import publish_events
 from sawa.services.notification_emails.queue import compute_email_due_time
 
 DEFAULT_LIFETIME = timedelta(days=7)
+
+UNCONFIRMED_QUERY = (
+    select(Notification)
+    .where(
+        col(Notification.user_id) == bindparam("user_id"),
+        col(Notification.expires_at) > bindparam("now"),
+        ~exists().where(
+            col(NotificationReceipt.notification_id) == Notification.id,
+            col(NotificationReceipt.session_id) == bindparam("session_id"),
+        ),
+    )
+    .order_by(col(Notification.created_at))
+)
 
 
 def build_notification_event(notification: Notification) -> NotificationEvent:
@@ -95,15 +108,8 @@ def withdraw_notifications_between(
 def list_unconfirmed_notifications(
     session: Session, caller: Caller, now: datetime
 ) -> list[NotificationEvent]:
-    is_confirmed = exists().where(
-        col(NotificationReceipt.notification_id) == Notification.id,
-        col(NotificationReceipt.session_id) == caller.session_id,
-    )
-    notifications = session.exec(
-        select(Notification)
-        .where(Notification.user_id == caller.user.id, Notification.expires_at > now, ~is_confirmed)
-        .order_by(col(Notification.created_at))
-    )
+    parameters = {"user_id": caller.user.id, "session_id": caller.session_id, "now": now}
+    notifications = session.exec(UNCONFIRMED_QUERY, params=parameters)
     return [build_notification_event(notification) for notification in notifications]
 
 

@@ -6,10 +6,25 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import Session, case, col, delete
+from sqlmodel import DateTime, Session, bindparam, case, col, delete
 
 from sawa.errors.base import RateLimitedError
 from sawa.models.rate_counters import RateCounter
+
+IS_WINDOW_OVER = col(RateCounter.resets_at) <= bindparam("now")
+NEXT_RESET = bindparam("next_reset", type_=DateTime(timezone=True))
+INCREMENT_STATEMENT = (
+    insert(RateCounter)
+    .values(key=bindparam("counter_key"), request_count=1, resets_at=NEXT_RESET)
+    .on_conflict_do_update(
+        index_elements=["key"],
+        set_={
+            "request_count": case((IS_WINDOW_OVER, 1), else_=RateCounter.request_count + 1),
+            "resets_at": case((IS_WINDOW_OVER, NEXT_RESET), else_=RateCounter.resets_at),
+        },
+    )
+    .returning(col(RateCounter.request_count), col(RateCounter.resets_at))
+)
 
 
 @dataclass(frozen=True)
@@ -27,22 +42,13 @@ def increment_rate_counter(
     The count commits in its own transaction, so that a refusal does not roll it back.
     `subject` is stored: pass the keyed digest of an email or IP address.
     """
-    is_window_over = col(RateCounter.resets_at) <= now
-    next_reset = now + limit.window
-    statement = (
-        insert(RateCounter)
-        .values(key=f"{limit.name}:{subject}", request_count=1, resets_at=next_reset)
-        .on_conflict_do_update(
-            index_elements=["key"],
-            set_={
-                "request_count": case((is_window_over, 1), else_=RateCounter.request_count + 1),
-                "resets_at": case((is_window_over, next_reset), else_=RateCounter.resets_at),
-            },
-        )
-        .returning(col(RateCounter.request_count), col(RateCounter.resets_at))
-    )
+    parameters = {
+        "counter_key": f"{limit.name}:{subject}",
+        "now": now,
+        "next_reset": now + limit.window,
+    }
     with session.get_bind().engine.begin() as connection:
-        request_count, resets_at = connection.execute(statement).one()
+        request_count, resets_at = connection.execute(INCREMENT_STATEMENT, parameters).one()
     return request_count, resets_at
 
 

@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import Session, col, func
+from sqlmodel import Session, bindparam, col, func
 
 from sawa.errors.base import ConflictError
 from sawa.models.chat import Conversation, ConversationType, Message
@@ -15,6 +15,16 @@ from sawa.services.events import publish_event
 
 # The resolution of JavaScript dates, by which the app orders messages.
 MIN_MESSAGE_INTERVAL = timedelta(milliseconds=1)
+
+NEXT_SEND_TIME = func.greatest(
+    bindparam("now"), col(Conversation.last_sent_at) + MIN_MESSAGE_INTERVAL
+)
+RESERVE_TIME_STATEMENT = (
+    insert(Conversation)
+    .on_conflict_do_update(index_elements=["id"], set_={"last_sent_at": NEXT_SEND_TIME})
+    .returning(col(Conversation.last_sent_at))
+)
+INSERT_MESSAGE_STATEMENT = insert(Message).on_conflict_do_nothing().returning(col(Message.id))
 
 
 def build_conversation_row(membership: Membership, now: datetime) -> Conversation:
@@ -34,14 +44,8 @@ def reserve_send_time(session: Session, membership: Membership, now: datetime) -
 
     The row stays locked until the commit, so messages are delivered in the order of their times.
     """
-    next_time = func.greatest(now, col(Conversation.last_sent_at) + MIN_MESSAGE_INTERVAL)
-    statement = (
-        insert(Conversation)
-        .values(build_conversation_row(membership, now).model_dump())
-        .on_conflict_do_update(index_elements=["id"], set_={"last_sent_at": next_time})
-        .returning(col(Conversation.last_sent_at))
-    )
-    return session.scalars(statement).one()
+    row = build_conversation_row(membership, now).model_dump()
+    return session.connection().scalars(RESERVE_TIME_STATEMENT, row | {"now": now}).one()
 
 
 def build_message_event(message: Message) -> MessageEvent:
@@ -69,8 +73,7 @@ def send_message(session: Session, sender: User, event: MessageSendEvent, now: d
         text=event.text,
         sent_at=reserve_send_time(session, membership, now),
     )
-    statement = insert(Message).values(message.model_dump()).on_conflict_do_nothing()
-    if session.scalar(statement.returning(col(Message.id))) is None:
+    if session.connection().scalar(INSERT_MESSAGE_STATEMENT, message.model_dump()) is None:
         # A concurrent transaction stored the same id.
         confirm_replay(session, sender, event)
         return
