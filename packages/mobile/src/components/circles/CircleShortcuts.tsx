@@ -14,6 +14,7 @@ import { useApprovalCount } from '../../hooks/approvals/useApprovalCount';
 import { useOpenChat } from '../../hooks/chat/useOpenChat';
 import { useSession } from '../../hooks/session/useSession';
 import type { CircleResponse } from '../../services/api/generatedApi';
+import { Button } from '../common/Button';
 import { InviteCodeSheet } from '../contacts/InviteCodeSheet';
 import { ShortcutButton } from './ShortcutButton';
 
@@ -31,6 +32,17 @@ export function CircleShortcuts({
   const ownRole = findMemberRole(circle, useSession().userId);
   const [isInviting, setIsInviting] = useState(false);
 
+  if (ownRole === 'child') {
+    return (
+      <Button
+        icon={MessagesSquare}
+        label={t('circles.chat')}
+        variant="secondary"
+        isCompact
+        onPress={() => openCircleChat(circle)}
+      />
+    );
+  }
   return (
     <View style={styles.row}>
       <ShortcutButton
@@ -38,13 +50,12 @@ export function CircleShortcuts({
         label={t('circles.chat')}
         onPress={() => openCircleChat(circle)}
       />
-      {ownRole !== 'child' && (
-        <ShortcutButton
-          icon={UserPlus}
-          label={t('circles.invite')}
-          onPress={() => setIsInviting(true)}
-        />
-      )}
+
+      <ShortcutButton
+        icon={UserPlus}
+        label={t('circles.invite')}
+        onPress={() => setIsInviting(true)}
+      />
       {ownRole === 'parent' && (
         <>
           <ShortcutButton

@@ -3,15 +3,15 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { defineStyles, useThemedStyles } from '../../context/AppearanceContext';
 import { useSession } from '../../hooks/session/useSession';
 import type { CircleResponse } from '../../services/api/generatedApi';
-import { floatingShadow, radii, sizes, spacing } from '../../theme/tokens';
+import { sizes, spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
+import { FloatingCard } from '../map/FloatingCard';
 import { CircleMenuButton } from './CircleMenuButton';
 import { CircleSwitcherSheet } from './CircleSwitcherSheet';
 
@@ -21,7 +21,6 @@ interface CircleTitleBarProps {
 
 export function CircleTitleBar({ circle }: CircleTitleBarProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useThemedStyles(createStyles);
   const { profile } = useSession();
   const [isSwitching, setIsSwitching] = useState(false);
   const title = (
@@ -29,24 +28,27 @@ export function CircleTitleBar({ circle }: CircleTitleBarProps): ReactElement {
       role="heading"
       variant="cardTitle"
       numberOfLines={1}
-      style={styles.title}
+      style={styles.shrinkable}
     >
       {circle.name}
     </AppText>
   );
 
   if (profile.role === 'child') {
-    return <View style={styles.card}>{title}</View>;
+    return <FloatingCard style={styles.card}>{title}</FloatingCard>;
   }
   return (
     <>
       <Touchable
         aria-label={t('circles.switchFrom', { name: circle.name })}
         onPress={() => setIsSwitching(true)}
-        style={styles.card}
+        style={styles.shrinkable}
       >
-        {title}
-        <Icon glyph={ChevronDown} color="outline" size={sizes.smallIcon} />
+        <FloatingCard style={styles.card}>
+          {' '}
+          {title}
+          <Icon glyph={ChevronDown} color="outline" size={sizes.smallIcon} />
+        </FloatingCard>
       </Touchable>
       <CircleMenuButton key={circle.id} circle={circle} />
       {isSwitching && (
@@ -59,17 +61,13 @@ export function CircleTitleBar({ circle }: CircleTitleBarProps): ReactElement {
   );
 }
 
-const createStyles = defineStyles(palette => ({
+const styles = StyleSheet.create({
   card: {
-    ...floatingShadow,
     flexShrink: 1,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    borderRadius: radii.floatingCard,
-    backgroundColor: palette.card,
   },
-  title: { flexShrink: 1 },
-}));
+  shrinkable: { flexShrink: 1 },
+});

@@ -12,11 +12,10 @@ import { MapSheetLayout } from '../map/MapSheetLayout';
 import { OwnPositionMarker } from '../map/OwnPositionMarker';
 import { PermissionNotice } from '../permissions/PermissionNotice';
 import { ShareMarker } from '../sharing/ShareMarker';
-import { StayReachableOffer } from '../sos/StayReachableOffer';
 import { CircleShortcuts } from './CircleShortcuts';
+import { CircleSuggestion } from './CircleSuggestion';
 import { CircleTitleBar } from './CircleTitleBar';
 import { MemberList } from './MemberList';
-import { PhoneSuggestion } from './PhoneSuggestion';
 
 interface CircleViewProps {
   circle: CircleResponse;
@@ -46,10 +45,9 @@ export function CircleView({ circle }: CircleViewProps): ReactElement {
       topBar={<CircleTitleBar circle={circle} />}
     >
       <CircleShortcuts circle={circle} />
+      <CircleSuggestion />
       <MemberList circle={circle} shares={shares} />
       <PermissionNotice name="notifications" />
-      <PhoneSuggestion />
-      <StayReachableOffer />
     </MapSheetLayout>
   );
 }

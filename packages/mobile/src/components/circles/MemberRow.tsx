@@ -57,7 +57,7 @@ export function MemberRow({
       <Avatar user={user} />
       <View style={styles.texts}>
         <View style={styles.nameLine}>
-          <AppText numberOfLines={1} style={styles.name}>
+          <AppText numberOfLines={2} style={styles.name}>
             {name}
           </AppText>
           {hasMenu && (

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import {
   buildApproval,
@@ -21,6 +22,7 @@ import { renderScreen } from '../../../dev/testing/renderScreen';
 import { typeText } from '../../../dev/testing/typeText';
 import { MINUTE_MS } from '../../config/time';
 import { buildDirectConversationId } from '../../helpers/chat/conversationIds';
+import { EnterCodeScreen } from '../contacts/EnterCodeScreen';
 import { FamilyScreen } from './FamilyScreen';
 
 function renderFamily(responses = {}, options = {}) {
@@ -212,6 +214,29 @@ describe('the circle', () => {
     expect(screen.getByText('Turn on notifications?')).toBeOnTheScreen();
   });
 
+  test('asks for notifications once a request to join it is sent', async () => {
+    const app = await renderScreen(EnterCodeScreen, {
+      params: { code: 'ABCD2345' },
+      responses: { redeemInviteCode: { outcome: 'circle_join_requested' } },
+      device: { permissions: { notifications: 'requestable' } },
+    });
+
+    await pressControl(app, 'Send request');
+
+    expect(screen.getByText('Turn on notifications?')).toBeOnTheScreen();
+  });
+
+  test('is selected by the id in a link', async () => {
+    const listCircles = [
+      buildCircle(),
+      buildCircle({ id: 'circle-2', name: 'Cousins' }),
+    ];
+
+    await renderFamily({ listCircles }, { params: { circleId: 'circle-2' } });
+
+    expect(screen.getByLabelText('Cousins, switch circle')).toBeOnTheScreen();
+  });
+
   test('is renamed by a parent', async () => {
     const app = await renderFamily();
     await pressControl(app, 'Options for Mansour family');
@@ -265,8 +290,17 @@ describe('the circle', () => {
 });
 
 describe('the phone number suggestion', () => {
-  test('disappears once a number is saved', async () => {
+  async function renderSuggestion() {
     const app = await renderFamily();
+    if (Platform.OS === 'android') {
+      // Answers "Stay reachable for SOS", which comes first.
+      await pressControl(app, 'Not now');
+    }
+    return app;
+  }
+
+  test('disappears once a number is saved', async () => {
+    const app = await renderSuggestion();
     const profile = buildProfile({ phone: '+33639980101' });
     app.http.seedResponses({ updateProfile: profile, getProfile: profile });
     await pressControl(app, 'Add your number');
@@ -278,7 +312,7 @@ describe('the phone number suggestion', () => {
   });
 
   test('stays skipped after a restart', async () => {
-    const app = await renderFamily();
+    const app = await renderSuggestion();
     await pressControl(app, 'Add your number');
     await pressControl(app, 'Skip');
 

@@ -139,7 +139,7 @@ describe('New errand', () => {
     const app = await renderForm('Groceries');
     const dueAt = buildTimestamp(90);
     await app.runAndWait(() =>
-      fireEvent(screen.getByRole('switch'), 'valueChange', true)
+      fireEvent(screen.getByLabelText('Set a due time'), 'valueChange', true)
     );
     await pressControl(app, /^Due/);
     await app.runAndWait(() =>
