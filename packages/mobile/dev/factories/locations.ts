@@ -48,5 +48,6 @@ export function buildRegion(): RegionResponse {
     }),
     center: DEFAULT_POINT,
     timeZone: 'Africa/Tunis',
+    timetablePublishers: ['Belrive Buses'],
   };
 }

@@ -1,4 +1,4 @@
-// Records calls and SMS, and delivers the `sawa://` links that a test opens.
+// Records calls, SMS and web pages, and delivers the `sawa://` links that a test opens.
 
 import type { Links, Unsubscribe } from '../../src/services/device/types';
 import { createEmitter } from '../../src/helpers/emitter';
@@ -12,6 +12,7 @@ export class FakeLinks implements Links {
   hasTelephony = true;
   readonly dialledNumbers: string[] = [];
   readonly smsDrafts: SmsDraft[] = [];
+  readonly webPageUrls: string[] = [];
   private readonly incomingLinks = createEmitter<string>();
 
   constructor(private readonly launchUrl?: string) {}
@@ -24,6 +25,10 @@ export class FakeLinks implements Links {
   async openSmsComposer(phoneNumbers: string[], body: string): Promise<void> {
     this.assertTelephony();
     this.smsDrafts.push({ phoneNumbers, body });
+  }
+
+  async openWebPage(url: string): Promise<void> {
+    this.webPageUrls.push(url);
   }
 
   watchLinks(listener: (url: string) => void): Unsubscribe {

@@ -19,6 +19,11 @@ import { EditOutingScreen } from '../screens/outings/EditOutingScreen';
 import { NewOutingScreen } from '../screens/outings/NewOutingScreen';
 import { OutingScreen } from '../screens/outings/OutingScreen';
 import { AccountSettingsScreen } from '../screens/settings/AccountSettingsScreen';
+import { CreditsScreen } from '../screens/settings/CreditsScreen';
+import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
+import { DevicesScreen } from '../screens/settings/DevicesScreen';
+import { EditProfileScreen } from '../screens/settings/EditProfileScreen';
+import { PermissionsScreen } from '../screens/settings/PermissionsScreen';
 import { SosAlertScreen } from '../screens/sos/SosAlertScreen';
 import { SosDeliveryCheckScreen } from '../screens/sos/SosDeliveryCheckScreen';
 import { SosScreen } from '../screens/sos/SosScreen';
@@ -64,7 +69,11 @@ export function RootNavigator({ phase }: RootNavigatorProps): ReactElement {
           <Stack.Screen name="Approvals" component={ApprovalsScreen} />
           <Stack.Screen name="ChildCode" component={ChildCodeScreen} />
           <Stack.Screen name="Contacts" component={ContactsScreen} />
+          <Stack.Screen name="Credits" component={CreditsScreen} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+          <Stack.Screen name="Devices" component={DevicesScreen} />
           <Stack.Screen name="EditOuting" component={EditOutingScreen} />
+          <Stack.Screen name="EditProfile" component={EditProfileScreen} />
           <Stack.Screen
             name="EnterCode"
             component={EnterCodeScreen}
@@ -78,6 +87,7 @@ export function RootNavigator({ phase }: RootNavigatorProps): ReactElement {
             component={OutingScreen}
             getId={({ params }) => params.outingId}
           />
+          <Stack.Screen name="Permissions" component={PermissionsScreen} />
           <Stack.Screen
             name="Sos"
             component={SosScreen}

@@ -24,13 +24,18 @@ export type RootRouteParams = {
   };
   ChildSignIn: undefined;
   Contacts: undefined;
+  Credits: undefined;
+  DeleteAccount: undefined;
+  Devices: undefined;
   EditOuting: { outing: OutingResponse };
+  EditProfile: undefined;
   EnterCode: { code?: string } | undefined;
   NewErrand: undefined;
   Guidance: undefined;
   NewOuting: undefined;
   Outing: { outingId: string };
   PendingApproval: undefined;
+  Permissions: undefined;
   ProfileSetup: undefined;
   SignIn: undefined;
   SignInCode: { email: string; challengeId: string };

@@ -160,6 +160,7 @@ def upgrade() -> None:
         sa.Column("time_zone", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("last_service_date", sa.Date(), nullable=False),
         sa.Column("max_stop_time_seconds", sa.Integer(), nullable=False),
+        sa.Column("publisher_names", sa.ARRAY(sa.String()), nullable=False),
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_table(

@@ -157,3 +157,13 @@ def test_route_type_selects_vehicle_type(tmp_path, route_type, expected):
     [trip] = read_timetable(tmp_path, build_feed_files() | {"routes.txt": routes}).trips
 
     assert trip.vehicle_type == expected
+
+
+def test_publisher_is_read_from_feed_info(tmp_path):
+    files = build_feed_files() | {"feed_info.txt": join_lines("feed_publisher_name", "Open Data")}
+
+    assert read_timetable(tmp_path, files).feed.publisher_names == ["Open Data"]
+
+
+def test_agencies_are_the_publishers_without_feed_info(tmp_path):
+    assert read_timetable(tmp_path, build_feed_files()).feed.publisher_names == ["Town Buses"]

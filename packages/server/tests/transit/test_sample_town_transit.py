@@ -64,3 +64,8 @@ def test_walk_is_never_shorter_than_straight_line(router):
     walks = compute_stop_walks(router, on_ring_road, [stop_in_fields])
 
     assert walks["S"].distance_meters == 300
+
+
+@pytest.mark.usefixtures("sample_region")
+def test_region_names_timetable_publisher(as_user, user):
+    assert as_user(user).get("/region").json()["timetablePublishers"] == ["Belrive Buses"]

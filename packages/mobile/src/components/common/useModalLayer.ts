@@ -2,7 +2,8 @@
 
 import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect } from 'react';
-import { BackHandler, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
+import { useBackButton } from '../../hooks/common/useBackButton';
 
 import { SheetRegistrationContext } from './SheetHost';
 
@@ -21,14 +22,5 @@ export function useModalLayer(onClose: () => void): void {
     [navigation, onClose]
   );
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        onClose();
-        return true;
-      }
-    );
-    return () => subscription.remove();
-  }, [onClose]);
+  useBackButton(onClose);
 }

@@ -1,10 +1,9 @@
 // Explains what a missing permission prevents, and offers the way to grant it.
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '../../context/DeviceContext';
 import type { PermissionName } from '../../services/device/types';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { requestPermission } from '../../store/permissions/permissionsSlice';
+import { changePermission } from '../../store/permissions/permissionsSlice';
 import { Notice } from '../common/Notice';
 
 interface PermissionNoticeProps {
@@ -21,22 +20,17 @@ export function PermissionNotice({
 }: PermissionNoticeProps): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { permissions } = useDevice();
   const status = useAppSelector(state => state.permissions[name]);
 
   if (status !== 'denied' && (isDeniedOnly || status !== 'requestable')) {
     return null;
   }
-  const action =
-    status === 'denied'
-      ? {
-          label: t('permissions.openSettings'),
-          onPress: () => permissions.openAppSettings(),
-        }
-      : {
-          label: t('permissions.allow'),
-          onPress: () => dispatch(requestPermission(name)),
-        };
+  const action = {
+    label: t(
+      status === 'denied' ? 'permissions.openSettings' : 'permissions.allow'
+    ),
+    onPress: () => dispatch(changePermission(name)),
+  };
   return (
     <Notice
       message={message ?? t(`permissions.${name}.missing`)}

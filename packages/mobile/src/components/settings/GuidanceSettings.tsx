@@ -1,60 +1,49 @@
-// The settings for driving and walking: speech, traffic contribution and units.
-
+// The settings for driving and walking: speech, units and traffic contribution.
 import Gauge from 'lucide-react-native/icons/gauge';
+import Ruler from 'lucide-react-native/icons/ruler';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSession } from '../../hooks/session/useSession';
 import { useSetting } from '../../hooks/settings/useSetting';
-import { useAppSelector } from '../../store/hooks';
-import { selectProfile } from '../../store/session/sessionSelectors';
-import { ChoicePills } from '../common/ChoicePills';
 import { RowGroup } from '../common/RowGroup';
 import { Section } from '../common/Section';
+import { ChoiceRow } from './ChoiceRow';
 import { SettingSwitchRow } from './SettingSwitchRow';
 
 const UNITS = ['km', 'mi'] as const;
 
-export function GuidanceSettings(): ReactElement | null {
+export function GuidanceSettings(): ReactElement {
   const { t } = useTranslation();
+  const { profile } = useSession();
   const [units, setUnits] = useSetting('units');
-  const isAdult = useAppSelector(
-    state => selectProfile(state)?.role === 'adult'
-  );
-
-  if (units === undefined) {
-    return null;
-  }
-
   return (
-    <>
-      <Section title={t('settings.guidance')}>
-        <RowGroup>
+    <Section title={t('guidance.title')}>
+      <RowGroup>
+        <SettingSwitchRow
+          name="voiceAlerts"
+          icon={Volume2}
+          title={t('settings.voiceAlerts')}
+          subtitle={t('settings.voiceAlertsHint')}
+        />
+        <SettingSwitchRow
+          name="reportAlerts"
+          icon={TriangleAlert}
+          title={t('settings.reportAlerts')}
+          subtitle={t('settings.reportAlertsHint')}
+        />
+        {profile.role === 'adult' && (
           <SettingSwitchRow
-            name="voiceAlerts"
-            icon={Volume2}
-            title={t('settings.voiceAlerts')}
-            subtitle={t('settings.voiceAlertsHint')}
+            name="trafficContribution"
+            icon={Gauge}
+            title={t('settings.trafficContribution')}
+            subtitle={t('settings.trafficContributionHint')}
           />
-          <SettingSwitchRow
-            name="reportAlerts"
-            icon={TriangleAlert}
-            title={t('settings.reportAlerts')}
-            subtitle={t('settings.reportAlertsHint')}
-          />
-          {isAdult && (
-            <SettingSwitchRow
-              name="trafficContribution"
-              icon={Gauge}
-              title={t('settings.trafficContribution')}
-              subtitle={t('settings.trafficContributionHint')}
-            />
-          )}
-        </RowGroup>
-      </Section>
-      <Section title={t('settings.units')}>
-        <ChoicePills
-          label={t('settings.units')}
+        )}
+        <ChoiceRow
+          icon={Ruler}
+          title={t('settings.units')}
           options={UNITS.map(value => ({
             value,
             label: t(`settings.unitNames.${value}`),
@@ -62,7 +51,7 @@ export function GuidanceSettings(): ReactElement | null {
           value={units}
           onChange={setUnits}
         />
-      </Section>
-    </>
+      </RowGroup>
+    </Section>
   );
 }

@@ -22,7 +22,7 @@ export function QuietModeRow(): ReactElement {
       icon={BellRing}
       title={t('sos.quietMode.title')}
       subtitle={isReady ? undefined : hint}
-      value={t(isReady ? 'sos.quietMode.on' : 'sos.quietMode.off')}
+      value={t(isReady ? 'common.on' : 'common.off')}
       onPress={() => localNotifications.openQuietModeSettings()}
     />
   );

@@ -3,6 +3,7 @@
 import type { Locale } from '../../config/locales';
 import { ROAD_REPORT_TYPES } from '../../config/roadReports';
 import type { RoadReportType } from '../../services/api/generatedApi';
+import { normalizePhrase } from '../text';
 import { VOCABULARIES, type Vocabulary } from './vocabularies';
 
 /** In order of precedence, and before any report: "I'm late because of a crash" is a message. */
@@ -16,20 +17,6 @@ const SIMPLE_COMMAND_NAMES = [
 export type VoiceCommand =
   | { name: (typeof SIMPLE_COMMAND_NAMES)[number] }
   | { name: 'fileReport'; reportType: RoadReportType };
-
-/** Latin accents; Arabic vowel marks and hamzas. */
-const COMBINING_MARKS = /[\u0300-\u036f\u064b-\u065f]/g;
-const NON_LETTERS = /[^a-z\u0621-\u064a]+/g;
-
-function normalizePhrase(phrase: string): string {
-  return ` ${phrase} `
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(COMBINING_MARKS, '')
-    .replace(NON_LETTERS, ' ')
-    .replace(/ة/g, 'ه')
-    .replace(/ى/g, 'ي');
-}
 
 function matchCommand(
   text: string,

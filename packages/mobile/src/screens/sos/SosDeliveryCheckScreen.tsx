@@ -70,7 +70,7 @@ export function SosDeliveryCheckScreen({
           )
         }
       </QueryState>
-      <Section title={t('sos.check.thisPhone')}>
+      <Section title={t('settings.thisPhone')}>
         <PermissionNotice name="notifications" />
         <QuietModeRow />
         <StayReachableRow />

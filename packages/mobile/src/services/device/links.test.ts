@@ -15,6 +15,12 @@ test('dials a number without its formatting', async () => {
   expect(Linking.openURL).toHaveBeenLastCalledWith('tel:+447700900123');
 });
 
+test('opens a web page in the browser', async () => {
+  await links.openWebPage('https://example.com');
+
+  expect(Linking.openURL).toHaveBeenLastCalledWith('https://example.com');
+});
+
 test('rejects on a device that cannot call', async () => {
   Linking.openURL.mockRejectedValueOnce(new Error('Unable to open URL'));
 

@@ -1,4 +1,4 @@
-// Outgoing calls and SMS, and incoming `sawa://` links.
+// Outgoing calls, SMS and web pages, and incoming `sawa://` links.
 
 import { Linking, Platform } from 'react-native';
 import type { Links } from './types';
@@ -20,6 +20,10 @@ export const links: Links = {
         ? `sms:/open?addresses=${recipients}&body=${encodedBody}`
         : `sms:${recipients}?body=${encodedBody}`
     );
+  },
+
+  async openWebPage(url) {
+    await Linking.openURL(url);
   },
 
   watchLinks(listener) {

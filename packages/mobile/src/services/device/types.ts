@@ -105,6 +105,8 @@ export interface Links {
   /** Both reject on a device that cannot call or send an SMS. */
   openDialer(phoneNumber: string): Promise<void>;
   openSmsComposer(phoneNumbers: string[], body: string): Promise<void>;
+  /** Rejects on a device whose browser is disabled. */
+  openWebPage(url: string): Promise<void>;
   /** Reports the link that launched the app, then each later one. */
   watchLinks(listener: (url: string) => void): Unsubscribe;
 }

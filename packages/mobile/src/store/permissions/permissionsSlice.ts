@@ -8,7 +8,7 @@ import type { AppThunk, RootState } from '../types';
 
 type PermissionsState = Partial<Record<PermissionName, PermissionStatus>>;
 
-const PERMISSION_NAMES: PermissionName[] = [
+export const PERMISSION_NAMES: PermissionName[] = [
   'location',
   'preciseLocation',
   'backgroundLocation',
@@ -57,4 +57,14 @@ export function requestPermission(
     await dispatch(checkPermissions());
     return selectIsGranted(getState(), name);
   };
+}
+
+/** Shows the system's dialog while it can still appear, and otherwise the phone's settings. */
+export function changePermission(
+  name: PermissionName
+): AppThunk<Promise<unknown>> {
+  return (dispatch, getState, { device }) =>
+    getState().permissions[name] === 'requestable'
+      ? dispatch(requestPermission(name))
+      : device.permissions.openAppSettings();
 }

@@ -1,10 +1,12 @@
-// Opens, restores and closes the session.
+// Opens, restores and closes the session, and deletes its account.
 import { buildAuthorization } from '../../services/api/httpClient';
 import {
   convertToApiError,
   isTransientError,
 } from '../../services/api/apiError';
 import type { SignInResponse } from '../../services/api/generatedApi';
+import { showBanner } from '../../services/banners';
+import { selectTranslator } from '../preferences/preferenceSelectors';
 import type { AppThunk } from '../types';
 import { selectProfile } from './sessionSelectors';
 import {
@@ -63,5 +65,22 @@ export function revokeAbandonedToken(): AppThunk<Promise<void>> {
     if ((await device.tokenStorage.readToken()) === token) {
       await device.tokenStorage.deleteToken();
     }
+  };
+}
+
+/**
+ * Not a mutation: the server closes the socket before it answers, and the
+ * sign-out that follows aborts every pending mutation.
+ */
+export function deleteAccount(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { httpClient }) => {
+    try {
+      await httpClient.delete('/me');
+    } catch (error) {
+      throw convertToApiError(error);
+    }
+    dispatch(signedOut());
+    const t = selectTranslator(getState());
+    showBanner({ title: t('settings.deletion.success') });
   };
 }

@@ -28,6 +28,8 @@ class TransitFeed(SQLModel, table=True):
     last_service_date: date
     # The largest stop time, which says how many earlier service dates a search must include.
     max_stop_time_seconds: int
+    # Whom the app credits for the timetable.
+    publisher_names: list[str] = Field(sa_column=Column(ARRAY(String), nullable=False))
 
 
 class TransitStop(SQLModel, table=True):

@@ -15,6 +15,7 @@ class RegionResponse(ApiModel):
     north_east: GeoPoint
     center: GeoPoint
     time_zone: str
+    timetable_publishers: list[str]
 
 
 class PlaceSearchRequest(ApiModel):

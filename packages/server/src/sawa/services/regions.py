@@ -11,6 +11,7 @@ from sawa.helpers.projection import compute_bounds
 from sawa.models.regions import Region
 from sawa.schemas.base import GeoPoint
 from sawa.schemas.places import RegionResponse
+from sawa.services.transit.timetables import find_feed
 
 # The bounds follow the outermost roads, and a fix on one of them can fall beyond it.
 BOUNDS_MARGIN_METERS = 100
@@ -37,11 +38,13 @@ def require_point_in_region(session: Session, point: HasCoordinates) -> None:
 
 def describe_region(session: Session) -> RegionResponse:
     region = get_region(session)
+    feed = find_feed(session)
     return RegionResponse(
         south_west=GeoPoint(lat=region.south, lng=region.west),
         north_east=GeoPoint(lat=region.north, lng=region.east),
         center=GeoPoint(lat=region.center_lat, lng=region.center_lng),
         time_zone=region.time_zone,
+        timetable_publishers=feed.publisher_names if feed else [],
     )
 
 

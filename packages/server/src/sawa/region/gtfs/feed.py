@@ -13,7 +13,7 @@ from sawa.models.timetables import (
     TransitFeed,
     TransitStop,
 )
-from sawa.region.gtfs.archive import GtfsError, open_feed_archive
+from sawa.region.gtfs.archive import FeedArchive, GtfsError, open_feed_archive
 from sawa.region.gtfs.calendars import read_calendars, read_time_zone
 from sawa.region.gtfs.stops import TransferRules, read_locations, read_transfer_rules
 from sawa.region.gtfs.trips import read_trips
@@ -31,6 +31,7 @@ type TransferWalks = Mapping[str, Mapping[str, Walk]]
 @dataclass(frozen=True)
 class GtfsFeed:
     time_zone: str
+    publisher_names: list[str]
     stops: dict[str, TransitStop]
     calendars: dict[str, ServiceCalendar]
     trips: list[ScheduledTrip]
@@ -44,11 +45,22 @@ def read_feed(feed_path: Path) -> GtfsFeed:
         calendars = read_calendars(archive)
         return GtfsFeed(
             time_zone=time_zone,
+            publisher_names=read_publisher_names(archive),
             stops=locations.stops,
             calendars=calendars,
             transfer_rules=read_transfer_rules(archive, locations),
             trips=read_trips(archive, locations.stops, calendars),
         )
+
+
+def read_publisher_names(archive: FeedArchive) -> list[str]:
+    """Return the publisher in feed_info.txt or, without one, the agencies."""
+    publishers = {
+        row.get_text("feed_publisher_name")
+        for row in archive.read_optional_rows("feed_info.txt", [])
+    }
+    agencies = {row.get_text("agency_name") for row in archive.read_rows("agency.txt", [])}
+    return sorted(filter(None, publishers)) or sorted(filter(None, agencies))
 
 
 def build_timetable(feed: GtfsFeed, transfer_walks: TransferWalks, now: datetime) -> Timetable:
@@ -68,6 +80,7 @@ def build_timetable(feed: GtfsFeed, transfer_walks: TransferWalks, now: datetime
     return Timetable(
         feed=TransitFeed(
             time_zone=feed.time_zone,
+            publisher_names=feed.publisher_names,
             last_service_date=require_current_service(calendars, today),
             max_stop_time_seconds=max(trip.arrival_seconds[-1] for trip in trips),
         ),
