@@ -7,7 +7,7 @@ import type {
   ItineraryChoices,
   OwnShareResponse,
   RideLeg,
-  TripSummary,
+  OwnTripSummary,
   WalkLeg,
 } from '../../src/services/api/generatedApi';
 import { DEFAULT_POINT, offsetPoint } from './locations';
@@ -121,7 +121,7 @@ export function buildTransitTrip(): TransitTrip {
 
 /** The share of `buildTransitTrip`'s outing. It lasts one hour. */
 export function buildTransitShare(
-  tripOverrides: Partial<TripSummary> = {}
+  tripOverrides: Partial<OwnTripSummary> = {}
 ): OwnShareResponse {
   const { outingId, destination } = buildTransitTrip();
   return buildOwnShare({

@@ -22,6 +22,7 @@ export function buildParticipant(
     etaSeconds: null,
     etaUpdatedAt: null,
     sharingStatus: 'none',
+    shareStartsAt: null,
     shareEndsAt: null,
     ...overrides,
   };
@@ -36,6 +37,7 @@ export function buildOuting(
     organiser: buildUserSummary(),
     title: 'Picnic',
     kind: 'meetup',
+    isHomeTrip: false,
     destLat: DEFAULT_DESTINATION.lat,
     destLng: DEFAULT_DESTINATION.lng,
     destName: 'Lake Park',
@@ -61,6 +63,7 @@ export function buildSharingParticipant(
   return buildParticipant({
     status: 'on_the_way',
     sharingStatus: 'live',
+    shareStartsAt: buildTimestamp(),
     shareEndsAt: buildTimestamp(15),
     etaSeconds: 600,
     etaUpdatedAt: buildTimestamp(),

@@ -2,8 +2,8 @@
 
 import type {
   OwnShareResponse,
+  OwnTripSummary,
   PositionResponse,
-  TripSummary,
   VisibleShareResponse,
 } from '../../src/services/api/generatedApi';
 import { DEFAULT_POINT } from './locations';
@@ -61,13 +61,14 @@ export function buildVisibleShare(
 }
 
 export function buildTripSummary(
-  overrides: Partial<TripSummary> = {}
-): TripSummary {
+  overrides: Partial<OwnTripSummary> = {}
+): OwnTripSummary {
   const { id, title, destName, destLat, destLng } = buildOuting();
   return {
     outingId: id,
     title,
     destName,
+    isHomeTrip: false,
     destLat,
     destLng,
     travelMode: 'drive',

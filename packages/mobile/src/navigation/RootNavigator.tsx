@@ -13,6 +13,7 @@ import { AddChildScreen } from '../screens/children/AddChildScreen';
 import { ChildCodeScreen } from '../screens/children/ChildCodeScreen';
 import { ContactsScreen } from '../screens/contacts/ContactsScreen';
 import { EnterCodeScreen } from '../screens/contacts/EnterCodeScreen';
+import { SavedDestinationScreen } from '../screens/destinations/SavedDestinationScreen';
 import { NewErrandScreen } from '../screens/errands/NewErrandScreen';
 import { GuidanceScreen } from '../screens/guidance/GuidanceScreen';
 import { EditOutingScreen } from '../screens/outings/EditOutingScreen';
@@ -24,6 +25,7 @@ import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
 import { DevicesScreen } from '../screens/settings/DevicesScreen';
 import { EditProfileScreen } from '../screens/settings/EditProfileScreen';
 import { PermissionsScreen } from '../screens/settings/PermissionsScreen';
+import { ActiveSharesScreen } from '../screens/sharing/ActiveSharesScreen';
 import { SosAlertScreen } from '../screens/sos/SosAlertScreen';
 import { SosDeliveryCheckScreen } from '../screens/sos/SosDeliveryCheckScreen';
 import { SosScreen } from '../screens/sos/SosScreen';
@@ -65,6 +67,7 @@ export function RootNavigator({ phase }: RootNavigatorProps): ReactElement {
             name="AccountSettings"
             component={AccountSettingsScreen}
           />
+          <Stack.Screen name="ActiveShares" component={ActiveSharesScreen} />
           <Stack.Screen name="AddChild" component={AddChildScreen} />
           <Stack.Screen name="Approvals" component={ApprovalsScreen} />
           <Stack.Screen name="ChildCode" component={ChildCodeScreen} />
@@ -88,6 +91,10 @@ export function RootNavigator({ phase }: RootNavigatorProps): ReactElement {
             getId={({ params }) => params.outingId}
           />
           <Stack.Screen name="Permissions" component={PermissionsScreen} />
+          <Stack.Screen
+            name="SavedDestination"
+            component={SavedDestinationScreen}
+          />
           <Stack.Screen
             name="Sos"
             component={SosScreen}

@@ -10,6 +10,7 @@ import type { RootRouteParams } from './routeParams';
 
 const LINK_CONFIG: LinkingOptions<RootRouteParams>['config'] = {
   screens: {
+    ActiveShares: 'shares',
     Approvals: 'approvals',
     Contacts: 'contacts',
     EnterCode: 'invite/:code',
@@ -22,7 +23,7 @@ const LINK_CONFIG: LinkingOptions<RootRouteParams>['config'] = {
       screens: {
         Errands: 'errands',
         Family: 'family/:circleId?',
-        Home: { path: 'home', alias: ['shares'] },
+        Home: 'home',
       },
     },
     TransitTrip: 'transit',

@@ -15,6 +15,7 @@ export type TabRouteParams = {
 
 export type RootRouteParams = {
   AccountSettings: undefined;
+  ActiveShares: undefined;
   AddChild: { circleId: string };
   Approvals: undefined;
   ChildCode: {
@@ -37,6 +38,7 @@ export type RootRouteParams = {
   PendingApproval: undefined;
   Permissions: undefined;
   ProfileSetup: undefined;
+  SavedDestination: undefined;
   SignIn: undefined;
   SignInCode: { email: string; challengeId: string };
   Sos: undefined;

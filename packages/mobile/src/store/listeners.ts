@@ -8,6 +8,8 @@ import { startOfflineThreadListeners } from './chat/offlineThreadListeners';
 import { startOutboxListeners } from './chat/outboxListeners';
 import { startTypingListeners } from './chat/typingListeners';
 import { startConnectionListeners } from './connection/connectionListeners';
+import { startDepartureListeners } from './departures/departureListeners';
+import { startDepartureNotificationListeners } from './departures/departureNotificationListeners';
 import { startGuidanceListeners } from './guidance/guidanceListeners';
 import { startLinkListeners } from './links/linkListeners';
 import { createListenerContext } from './listenerContext';
@@ -35,6 +37,8 @@ const LISTENER_MODULES = [
   startBackgroundListeners,
   startChatCacheListeners,
   startConnectionListeners,
+  startDepartureListeners,
+  startDepartureNotificationListeners,
   startEstimateListeners,
   startFixUploadListeners,
   startGuidanceListeners,

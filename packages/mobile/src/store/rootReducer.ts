@@ -8,6 +8,7 @@ import { offlineThreadsReducer } from './chat/offlineThreadsSlice';
 import { outboxReducer } from './chat/outboxSlice';
 import { circlesReducer } from './circles/circlesSlice';
 import { connectionReducer } from './connection/connectionSlice';
+import { departuresReducer } from './departures/departuresSlice';
 import {
   guidanceReducer,
   STORED_GUIDANCE_FIELDS,
@@ -59,6 +60,7 @@ export function createRootReducer(storage: KeyValueStorage) {
     connection: persistSlice('connection', connectionReducer, [
       'clockOffsetMs',
     ]),
+    departures: persistSlice('departures', clearOnSignOut(departuresReducer)),
     guidance: persistSlice(
       'guidance',
       clearOnSignOut(guidanceReducer),

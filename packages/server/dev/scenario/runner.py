@@ -37,6 +37,7 @@ def run_scenario(
     trips.drive_to_outing(driver, parent, outing_id)
     trips.ride_to_outing(rider, parent, outing_id)
     parent.call_operation("end_outing", outing_id)
+    trips.walk_to_saved_destination(rider, parent)
 
     circle_activity.read_chat(parent, family.conversation_id)
     circle_activity.run_errands(grandparent, driver, family.circle_id)

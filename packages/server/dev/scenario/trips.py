@@ -88,3 +88,19 @@ def ride_to_outing(rider: ApiClient, viewer: ApiClient, outing_id: UUID) -> None
     rider.call_operation("switch_to_walking", share_id)
     rider.call_operation("stop_share", share_id)
     rider.call_operation("leave_outing", outing_id)
+
+
+def walk_to_saved_destination(walker: ApiClient, viewer: ApiClient) -> None:
+    trip_id = uuid4()
+    walker.call_operation(
+        "save_destination",
+        **ORIGIN,
+        name="Grand Avenue",
+        travelMode="walk",
+        audience=[viewer.user_id],
+    )
+    walker.call_operation("get_saved_destination")
+    walker.call_operation("start_home_trip", id=trip_id, title="Heading home", destName="Home")
+    walker.call_operation("declare_arrival", trip_id)
+    viewer.call_operation("list_ended_shares")
+    walker.call_operation("delete_saved_destination")

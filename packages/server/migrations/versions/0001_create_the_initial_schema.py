@@ -296,6 +296,7 @@ def upgrade() -> None:
         sa.Column("organiser_id", sa.Uuid(), nullable=False),
         sa.Column("title", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("kind", sa.Enum("MEETUP", "CONVOY", name="outingkind"), nullable=False),
+        sa.Column("is_home_trip", sa.Boolean(), nullable=False),
         sa.Column("dest_lat", sa.Float(), nullable=False),
         sa.Column("dest_lng", sa.Float(), nullable=False),
         sa.Column("dest_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
@@ -321,6 +322,13 @@ def upgrade() -> None:
         ["closes_at"],
         unique=False,
         postgresql_where=sa.text("state <> 'ENDED'"),
+    )
+    op.create_index(
+        "ix_outings_home_trips",
+        "outings",
+        ["closes_at"],
+        unique=False,
+        postgresql_where=sa.text("is_home_trip"),
     )
     op.create_index(op.f("ix_outings_organiser_id"), "outings", ["organiser_id"], unique=False)
     op.create_table(
@@ -390,6 +398,18 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_road_reports_reporter_id"), "road_reports", ["reporter_id"], unique=False
+    )
+    op.create_table(
+        "saved_destinations",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
+        sa.Column(
+            "travel_mode", sa.Enum("DRIVE", "TRANSIT", "WALK", name="travelmode"), nullable=False
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id"),
     )
     op.create_table(
         "sos_delivery_checks",
@@ -577,6 +597,7 @@ def upgrade() -> None:
         sa.Column("paused_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.Column("signal_lost_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.Column("is_interrupted", sa.Boolean(), nullable=False),
+        sa.Column("has_arrived", sa.Boolean(), nullable=False),
         sa.Column("transit_line", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.Column("transit_stops_remaining", sa.Integer(), nullable=True),
         sa.ForeignKeyConstraint(["outing_id"], ["outings.id"], ondelete="CASCADE"),
@@ -674,6 +695,20 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_road_report_votes_user_id"), "road_report_votes", ["user_id"], unique=False
+    )
+    op.create_table(
+        "saved_destination_viewers",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("viewer_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["saved_destinations.user_id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["viewer_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "viewer_id"),
+    )
+    op.create_index(
+        op.f("ix_saved_destination_viewers_viewer_id"),
+        "saved_destination_viewers",
+        ["viewer_id"],
+        unique=False,
     )
     op.create_table(
         "sos_delivery_check_results",

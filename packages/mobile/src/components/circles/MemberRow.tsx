@@ -37,7 +37,7 @@ export function MemberRow({
   member,
   share,
 }: MemberRowProps): ReactElement {
-  const { user, role } = member;
+  const { user } = member;
   const { t } = useTranslation();
   const openDialer = useDialer();
   const hasMenu = useSession().profile.role === 'adult';
@@ -64,11 +64,7 @@ export function MemberRow({
             <Icon glyph={ChevronDown} color="outline" size={sizes.smallIcon} />
           )}
         </View>
-        {share ? (
-          <MemberShareStatus share={share} />
-        ) : (
-          <AppText variant="secondary">{t(`circles.roles.${role}`)}</AppText>
-        )}
+        <MemberShareStatus member={member} share={share} />
       </View>
     </>
   );

@@ -1,24 +1,51 @@
-// Where a member who shares is going, and how long that will take.
+// Where a member who shares is going and how long that will take, or how their share ended.
 
 import type { ReactElement } from 'react';
 
 import { computeProgress } from '../../helpers/outings/participantProgress';
-import { describeProgress } from '../../helpers/outings/progressText';
-import { convertToParticipant } from '../../helpers/sharing/visibleShare';
+import {
+  convertEndedShareToParticipant,
+  convertToParticipant,
+  describeTripDestination,
+} from '../../helpers/sharing/visibleShare';
 import { useWordingContext } from '../../hooks/common/useWordingContext';
-import type { VisibleShareResponse } from '../../services/api/generatedApi';
+import type {
+  CircleMemberResponse,
+  VisibleShareResponse,
+} from '../../services/api/generatedApi';
+import { useAppSelector } from '../../store/hooks';
+import { selectEndedShares } from '../../store/positions/positionSelectors';
 import { AppText } from '../common/AppText';
+import { SharingStatusLine } from '../sharing/SharingStatusLine';
+import { RiderLineText } from '../transit/RiderLineText';
 
 interface MemberShareStatusProps {
-  share: VisibleShareResponse;
+  member: CircleMemberResponse;
+  share?: VisibleShareResponse;
 }
 
+/** Without an open or recent share, it shows the member's role. */
 export function MemberShareStatus({
+  member,
   share,
 }: MemberShareStatusProps): ReactElement {
-  const wording = useWordingContext();
-  const { t, formatters, nowMs } = wording;
+  const { t, formatters, nowMs } = useWordingContext();
+  const endedShare = useAppSelector(selectEndedShares).find(
+    ({ user }) => user.id === member.user.id
+  );
 
+  if (!share) {
+    return endedShare ? (
+      <SharingStatusLine
+        progress={computeProgress(
+          convertEndedShareToParticipant(endedShare),
+          nowMs
+        )}
+      />
+    ) : (
+      <AppText variant="secondary">{t(`circles.roles.${member.role}`)}</AppText>
+    );
+  }
   if (share.trip === null) {
     return (
       <AppText variant="secondary" color="danger">
@@ -28,21 +55,18 @@ export function MemberShareStatus({
   }
   const progress = computeProgress(convertToParticipant(share), nowMs);
   const { phase, remainingSeconds } = progress;
+  const arrivalText =
+    phase === 'estimated' && remainingSeconds !== null
+      ? t('circles.arrivesIn', {
+          duration: formatters.formatTravelTime(remainingSeconds),
+        })
+      : undefined;
   return (
     <>
-      {phase === 'estimated' && remainingSeconds !== null ? (
-        <AppText variant="secondary" color="accent">
-          {t('circles.arrivesIn', {
-            duration: formatters.formatTravelTime(remainingSeconds),
-          })}
-        </AppText>
-      ) : (
-        <AppText variant="secondary">
-          {describeProgress(progress, wording)}
-        </AppText>
-      )}
+      <SharingStatusLine progress={progress} text={arrivalText} />
+      <RiderLineText userId={member.user.id} />
       <AppText variant="secondary" numberOfLines={1}>
-        {t('sharing.toDestination', { destName: share.trip.destName })}
+        {describeTripDestination(share.trip, t)}
       </AppText>
     </>
   );

@@ -9,6 +9,7 @@ import {
 import { useNavigateAction } from '../../hooks/guidance/useNavigateAction';
 import { useSession } from '../../hooks/session/useSession';
 import type { OutingResponse } from '../../services/api/generatedApi';
+import { selectTravelMode } from '../../store/departures/departureSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectOutingShare } from '../../store/sharing/sharingSelectors';
 import { Button } from '../common/Button';
@@ -28,7 +29,9 @@ export function OutingNavigateButton({
   const sharedTrip = useAppSelector(
     state => selectOutingShare(state, outing.id)?.trip
   );
-  const travelMode = sharedTrip?.travelMode ?? participant?.travelMode;
+  const travelMode = useAppSelector(
+    state => sharedTrip?.travelMode ?? selectTravelMode(state, outing)
+  );
   const action = useNavigateAction({
     source: { type: 'outing', id: outing.id },
     destination: getDestinationPoint(outing),

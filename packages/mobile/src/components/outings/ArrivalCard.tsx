@@ -8,6 +8,8 @@ import type { OutingResponse } from '../../services/api/generatedApi';
 import { AppText } from '../common/AppText';
 import { RowCard } from '../common/RowCard';
 import { ConvoyGapText } from './ConvoyGapText';
+import { DepartureReminderCard } from './DepartureReminderCard';
+import { LatenessText } from './LatenessText';
 import { ParticipantRow } from './ParticipantRow';
 
 interface ArrivalCardProps {
@@ -25,10 +27,15 @@ export function ArrivalCard({ outing }: ArrivalCardProps): ReactElement {
           {describeOutingProgress(outing, wording)}
         </AppText>
         <AppText variant="secondary">
-          {t(`outings.startLabels.${outing.kind}`)} ·{' '}
-          {formatters.formatDayAndTime(outing.startAt, nowMs)}
+          {t(
+            outing.isHomeTrip
+              ? 'destinations.startLabel'
+              : `outings.startLabels.${outing.kind}`
+          )}{' '}
+          · {formatters.formatDayAndTime(outing.startAt, nowMs)}
         </AppText>
       </View>
+      <DepartureReminderCard outing={outing} />
       <RowCard>
         {progressList.map(progress => (
           <ParticipantRow
@@ -38,6 +45,10 @@ export function ArrivalCard({ outing }: ArrivalCardProps): ReactElement {
             <ConvoyGapText
               outing={outing}
               userId={progress.participant.user.id}
+            />
+            <LatenessText
+              outing={outing}
+              arrivalTimeMs={progress.arrivalTimeMs}
             />
           </ParticipantRow>
         ))}

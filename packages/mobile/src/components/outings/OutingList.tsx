@@ -25,7 +25,10 @@ export function OutingList({
   onSelect,
 }: OutingListProps): ReactElement {
   const { t } = useTranslation();
-  if (outings.length === 0) {
+  const listedOutings = outings.filter(
+    outing => !(outing.isHomeTrip && outing.state === 'ended')
+  );
+  if (listedOutings.length === 0) {
     return (
       <EmptyState
         icon={MapPinPlus}
@@ -36,7 +39,7 @@ export function OutingList({
     );
   }
   const sortedOutings = STATE_ORDER.flatMap(state =>
-    outings.filter(outing => outing.state === state)
+    listedOutings.filter(outing => outing.state === state)
   );
   return (
     <>

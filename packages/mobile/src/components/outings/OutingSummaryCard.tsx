@@ -1,4 +1,5 @@
 // One outing in Home's list.
+import House from 'lucide-react-native/icons/house';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -6,10 +7,13 @@ import {
   isOutingOpen,
 } from '../../helpers/outings/participants';
 import { describeOutingProgress } from '../../helpers/outings/progressText';
+import { describeDeparture } from '../../helpers/outings/punctualityText';
 import { getDisplayName } from '../../helpers/users';
 import { useWordingContext } from '../../hooks/common/useWordingContext';
 import { useSession } from '../../hooks/session/useSession';
 import type { OutingResponse } from '../../services/api/generatedApi';
+import { selectDepartureReminder } from '../../store/departures/departureSelectors';
+import { useAppSelector } from '../../store/hooks';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -31,12 +35,18 @@ export function OutingSummaryCard({
   const isInvitation = ownStatus === 'invited' && isOutingOpen(outing, nowMs);
   const isCurrent =
     isInvitation || (outing.state !== 'ended' && ownStatus !== 'declined');
+  const departureTimeMs = useAppSelector(
+    state => selectDepartureReminder(state, outing.id)?.departureTimeMs
+  );
 
   function describeStatus(): string {
     if (isInvitation) {
       return t('outings.invitedBy', {
         name: getDisplayName(outing.organiser, t),
       });
+    }
+    if (departureTimeMs && nowMs < Date.parse(outing.startAt)) {
+      return describeDeparture(departureTimeMs, wording);
     }
     return ownStatus === 'declined'
       ? t('outings.youDeclined')
@@ -46,7 +56,7 @@ export function OutingSummaryCard({
   return (
     <Card onPress={onPress} style={styles.card}>
       <IconTile
-        glyph={OUTING_KIND_ICONS[outing.kind]}
+        glyph={outing.isHomeTrip ? House : OUTING_KIND_ICONS[outing.kind]}
         tone={isCurrent ? 'accent' : 'neutral'}
       />
       <View style={styles.texts}>

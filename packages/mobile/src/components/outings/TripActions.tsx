@@ -25,7 +25,7 @@ interface TripActionsProps {
 export function TripActions({
   outing,
   isOnTheWay,
-}: TripActionsProps): ReactElement {
+}: TripActionsProps): ReactElement | null {
   const { t, formatters, nowMs } = useWordingContext();
   const dispatch = useAppDispatch();
   const ensurePermission = useEnsurePermission();
@@ -48,6 +48,10 @@ export function TripActions({
     onPress: () => declareArrival(outing.id),
   };
 
+  // A home trip ends with its share, also before the server knows of the stop.
+  if (outing.isHomeTrip && !share) {
+    return null;
+  }
   if (nowMs < Date.parse(outing.opensAt)) {
     return (
       <AppText variant="secondary" isCentered>

@@ -24,7 +24,6 @@ export function SharingIndicator(): ReactElement | null {
   if (shares.length === 0) {
     return null;
   }
-  const outingId = shares[0]?.outingId;
   return (
     <IndicatorBar
       icon={Eye}
@@ -32,7 +31,9 @@ export function SharingIndicator(): ReactElement | null {
       detail={
         isPaused ? t('sharing.paused') : describeShareEnd(shares, t, formatters)
       }
-      onPress={() => outingId && navigation.navigate('Outing', { outingId })}
+      onPress={() =>
+        navigation.navigate('ActiveShares', undefined, { pop: true })
+      }
     />
   );
 }

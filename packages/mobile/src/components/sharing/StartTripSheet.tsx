@@ -2,10 +2,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  findParticipant,
-  getDestinationPoint,
-} from '../../helpers/outings/participants';
+import { getDestinationPoint } from '../../helpers/outings/participants';
 import { buildAudienceOptions } from '../../helpers/sharing/audience';
 import { buildSharingWindow } from '../../helpers/sharing/sharingWindow';
 import {
@@ -22,6 +19,8 @@ import {
   type OutingResponse,
 } from '../../services/api/generatedApi';
 import { selectCirclePeers } from '../../store/circles/circleSelectors';
+import { selectTravelMode } from '../../store/departures/departureSelectors';
+import { travelModeChosen } from '../../store/departures/departuresSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { startTrip } from '../../store/sharing/sharingThunks';
 import { selectHasTransitTrip } from '../../store/transit/transitSelectors';
@@ -55,7 +54,7 @@ export function StartTripSheet({
   );
 
   const [travelMode, setTravelMode] = useState(
-    findParticipant(outing, profile.id)?.travelMode ?? 'drive'
+    useAppSelector(state => selectTravelMode(state, outing))
   );
   const [sharingWindow, setSharingWindow] = useState(
     buildSharingWindow(outing.shareMode, outing.startAt, outing.shareUntil)
@@ -78,6 +77,7 @@ export function StartTripSheet({
   const start = useAsyncAction(async () => {
     const trip = { outingId: outing.id, travelMode, sharingWindow, audience };
     await dispatch(startTrip({ ...trip, id: getRequestId(trip) }));
+    dispatch(travelModeChosen({ outingId: outing.id, travelMode }));
     onClose();
     if (needsItinerary) {
       search.followItinerary();
@@ -101,14 +101,11 @@ export function StartTripSheet({
       }
     >
       <TravelModeSelector
-        options={[
-          { mode: 'drive', seconds: travelTimes?.driveSeconds },
-          {
-            mode: 'transit',
-            seconds: itinerary && computeItinerarySeconds(itinerary),
-          },
-          { mode: 'walk', seconds: travelTimes?.walkSeconds },
-        ]}
+        travelSeconds={{
+          drive: travelTimes?.driveSeconds,
+          transit: itinerary && computeItinerarySeconds(itinerary),
+          walk: travelTimes?.walkSeconds,
+        }}
         value={travelMode}
         onChange={setTravelMode}
       />

@@ -13,13 +13,15 @@ import { TRAVEL_MODE_ICONS } from '../outings/outingIcons';
 
 interface TravelModeSelectorProps {
   /** A mode without a travel time shows its name. */
-  options: { mode: TravelMode; seconds?: number | null }[];
+  travelSeconds?: Partial<Record<TravelMode, number | null>>;
   value: TravelMode;
   onChange(mode: TravelMode): void;
 }
 
+const TRAVEL_MODES = ['drive', 'transit', 'walk'] as const;
+
 export function TravelModeSelector({
-  options,
+  travelSeconds = {},
   value,
   onChange,
 }: TravelModeSelectorProps): ReactElement {
@@ -32,7 +34,8 @@ export function TravelModeSelector({
       aria-label={t('sharing.travelMode')}
       style={styles.tabs}
     >
-      {options.map(({ mode, seconds }) => {
+      {TRAVEL_MODES.map(mode => {
+        const seconds = travelSeconds[mode];
         const isSelected = mode === value;
         const color = isSelected ? 'accent' : 'secondaryText';
         const name = t(`sharing.travelModes.${mode}`);

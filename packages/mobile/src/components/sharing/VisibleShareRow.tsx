@@ -1,7 +1,10 @@
 // A user who shares a trip with this one: where to, and when they will arrive.
 import type { ReactElement } from 'react';
 import { computeProgress } from '../../helpers/outings/participantProgress';
-import { convertToParticipant } from '../../helpers/sharing/visibleShare';
+import {
+  convertToParticipant,
+  describeTripDestination,
+} from '../../helpers/sharing/visibleShare';
 import { useWordingContext } from '../../hooks/common/useWordingContext';
 import type { VisibleShareResponse } from '../../services/api/generatedApi';
 import { AppText } from '../common/AppText';
@@ -19,7 +22,7 @@ export function VisibleShareRow({ share }: VisibleShareRowProps): ReactElement {
     >
       {share.trip && (
         <AppText variant="secondary" numberOfLines={1}>
-          {t('sharing.toDestination', { destName: share.trip.destName })}
+          {describeTripDestination(share.trip, t)}
         </AppText>
       )}
     </ParticipantRow>

@@ -51,11 +51,12 @@ function getTripPhase(
   if (sharingStatus === 'paused') {
     return 'paused';
   }
+  const lastSignalAt = etaUpdatedAt ?? participant.shareStartsAt;
+  if (lastSignalAt !== null && isStale(lastSignalAt, nowMs)) {
+    return 'noSignal';
+  }
   if (etaUpdatedAt === null) {
     return 'onTheWay';
-  }
-  if (isStale(etaUpdatedAt, nowMs)) {
-    return 'noSignal';
   }
   return etaSeconds === null ? 'estimateUnavailable' : 'estimated';
 }

@@ -2,6 +2,8 @@
 import type {
   OutingResponse,
   ParticipantResponse,
+  TravelMode,
+  UserRole,
 } from '../../services/api/generatedApi';
 import type { GeoPoint } from '../geo';
 
@@ -14,6 +16,10 @@ export function findParticipant(
 
 export function isAttending({ status }: ParticipantResponse): boolean {
   return status !== 'invited' && status !== 'declined';
+}
+
+export function getDefaultTravelMode(role?: UserRole): TravelMode {
+  return role === 'child' ? 'walk' : 'drive';
 }
 
 export function getDestinationPoint(

@@ -19,17 +19,36 @@ export function describeProgress(
   { t, formatters, nowMs }: WordingContext
 ): string {
   if (phase === 'noSignal') {
-    return t('outings.phases.noSignal', {
-      elapsedTime: formatters.formatElapsedTime(
-        participant.etaUpdatedAt ?? nowMs,
-        nowMs
-      ),
-    });
+    const { etaUpdatedAt } = participant;
+    return etaUpdatedAt === null
+      ? t('outings.noSignalSinceStart')
+      : t('outings.phases.noSignal', {
+          elapsedTime: formatters.formatElapsedTime(etaUpdatedAt, nowMs),
+        });
   }
   return t(`outings.phases.${phase === 'estimated' ? 'onTheWay' : phase}`);
 }
 
-export function describeOutingProgress(
+function describeHomeTripProgress(
+  outing: OutingResponse,
+  { t, formatters, nowMs }: WordingContext
+): string {
+  const [progress] = listProgressByArrival(outing.participants, nowMs);
+  if (outing.state === 'ended') {
+    return t(
+      progress?.phase === 'arrived'
+        ? 'destinations.headlines.arrived'
+        : 'destinations.headlines.ended'
+    );
+  }
+  return progress?.arrivalTimeMs
+    ? t('destinations.headlines.homeBy', {
+        time: formatters.formatClockTime(progress.arrivalTimeMs),
+      })
+    : t('destinations.headlines.onTheWay');
+}
+
+function describeGroupProgress(
   outing: OutingResponse,
   { t, formatters, nowMs }: WordingContext
 ): string {
@@ -64,4 +83,13 @@ export function describeOutingProgress(
   return attendees.every(({ phase }) => phase === 'accepted')
     ? t('outings.headlines.notStarted')
     : t('outings.headlines.noEstimates');
+}
+
+export function describeOutingProgress(
+  outing: OutingResponse,
+  wording: WordingContext
+): string {
+  return outing.isHomeTrip
+    ? describeHomeTripProgress(outing, wording)
+    : describeGroupProgress(outing, wording);
 }

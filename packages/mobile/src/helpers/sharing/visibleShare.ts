@@ -1,6 +1,10 @@
 // Reads a share that the user may see as the trip of a participant.
+import type { TFunction } from 'i18next';
+
 import type {
+  EndedShareResponse,
   ParticipantResponse,
+  TripSummary,
   VisibleShareResponse,
 } from '../../services/api/generatedApi';
 
@@ -8,6 +12,7 @@ export function convertToParticipant({
   user,
   trip,
   sharingStatus,
+  startsAt,
   endsAt,
 }: VisibleShareResponse): ParticipantResponse {
   return {
@@ -17,8 +22,35 @@ export function convertToParticipant({
     etaSeconds: trip?.etaSeconds ?? null,
     etaUpdatedAt: trip?.etaUpdatedAt ?? null,
     sharingStatus,
+    shareStartsAt: startsAt,
     shareEndsAt: endsAt,
   };
+}
+
+export function convertEndedShareToParticipant({
+  user,
+  hasArrived,
+}: EndedShareResponse): ParticipantResponse {
+  return {
+    user,
+    status: hasArrived ? 'arrived' : 'on_the_way',
+    // A row in either phase shows no travel mode.
+    travelMode: 'walk',
+    etaSeconds: null,
+    etaUpdatedAt: null,
+    sharingStatus: 'ended',
+    shareStartsAt: null,
+    shareEndsAt: null,
+  };
+}
+
+export function describeTripDestination(
+  { isHomeTrip, destName }: TripSummary,
+  t: TFunction
+): string {
+  return isHomeTrip
+    ? t('destinations.viewedTrip')
+    : t('sharing.toDestination', { destName });
 }
 
 /** A user can have several open shares, but has one position. */

@@ -1,17 +1,15 @@
 // Home: a map of the people who are sharing, under a sheet of outings.
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { QueryState } from '../../components/common/QueryState';
-import { RowCard } from '../../components/common/RowCard';
-import { Section } from '../../components/common/Section';
+import { HomeTripButton } from '../../components/destinations/HomeTripButton';
 import { MapSheetLayout } from '../../components/map/MapSheetLayout';
 import { OwnPositionMarker } from '../../components/map/OwnPositionMarker';
 import { OutingList } from '../../components/outings/OutingList';
 import { LocationNotices } from '../../components/permissions/LocationNotices';
 import { SettingsButton } from '../../components/settings/SettingsButton';
 import { ShareMarker } from '../../components/sharing/ShareMarker';
-import { VisibleShareRow } from '../../components/sharing/VisibleShareRow';
+import { VisibleTripSection } from '../../components/sharing/VisibleTripSection';
 import { SosButton } from '../../components/sos/SosButton';
 import { TransitTripCard } from '../../components/transit/TransitTripCard';
 import { VoiceCommandButton } from '../../components/voice/VoiceCommandButton';
@@ -23,11 +21,9 @@ import { useAppSelector } from '../../store/hooks';
 import { selectVisibleShares } from '../../store/positions/positionSelectors';
 
 export function HomeScreen(): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const outingsQuery = useListOutingsQuery();
   const shares = keepLatestSharePerUser(useAppSelector(selectVisibleShares));
-  const tripShares = shares.filter(share => share.trip !== null);
   // Reads the fix that the own marker shows.
   useOwnPoint();
 
@@ -50,13 +46,17 @@ export function HomeScreen(): ReactElement {
         </>
       }
       topBar={
-        <SettingsButton
-          onPress={() => navigation.navigate('AccountSettings')}
-        />
+        <>
+          <SettingsButton
+            onPress={() => navigation.navigate('AccountSettings')}
+          />
+          <HomeTripButton />
+        </>
       }
     >
       <LocationNotices />
       <TransitTripCard />
+      <VisibleTripSection scope="circle" />
       <QueryState query={outingsQuery}>
         {outings => (
           <OutingList
@@ -66,15 +66,7 @@ export function HomeScreen(): ReactElement {
           />
         )}
       </QueryState>
-      {tripShares.length > 0 && (
-        <Section title={t('sharing.sharingWithYou')}>
-          <RowCard>
-            {tripShares.map(share => (
-              <VisibleShareRow key={share.id} share={share} />
-            ))}
-          </RowCard>
-        </Section>
-      )}
+      <VisibleTripSection scope="ownOutings" />
     </MapSheetLayout>
   );
 }

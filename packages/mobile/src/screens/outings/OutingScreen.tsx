@@ -90,14 +90,18 @@ export function OutingScreen({
         <MapTitleBar
           title={outing.title}
           subtitle={
-            outing.destName === outing.title ? undefined : outing.destName
+            outing.isHomeTrip || outing.destName === outing.title
+              ? undefined
+              : outing.destName
           }
           action={
-            <OutingMenuButton
-              outing={outing}
-              ownParticipant={ownParticipant}
-              isOpen={isOpen}
-            />
+            !outing.isHomeTrip && (
+              <OutingMenuButton
+                outing={outing}
+                ownParticipant={ownParticipant}
+                isOpen={isOpen}
+              />
+            )
           }
           onBack={navigation.goBack}
         />
@@ -105,7 +109,9 @@ export function OutingScreen({
       floatingActions={
         <>
           <OutingNavigateButton outing={outing} placement="map" />
-          {ownStatus !== 'declined' && <OutingChatButton outing={outing} />}
+          {ownStatus !== 'declined' && !outing.isHomeTrip && (
+            <OutingChatButton outing={outing} />
+          )}
         </>
       }
       footer={

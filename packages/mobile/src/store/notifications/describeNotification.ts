@@ -71,6 +71,16 @@ export function describeNotification(
             ? { name: 'takeErrand', resourceId: content.errandId }
             : undefined,
       };
+    case 'home_trip': {
+      const event = content.hasArrived ? 'arrival' : 'departure';
+      return {
+        title: t(`notifications.home_trip.${event}Title`, {
+          name: content.name,
+        }),
+        body: t(`notifications.home_trip.${event}Body`),
+        url: buildLink('home'),
+      };
+    }
     case 'message_received':
       return describeMessageNotification(content, state);
     case 'outing_changed':

@@ -16,6 +16,7 @@ import {
 /** Subscribed for the whole session, so that selectors and listeners can read them. */
 const SESSION_QUERY_NAMES = [
   ...OFFLINE_QUERY_NAMES,
+  'listEndedShares',
   'listSosEvents',
   'listVisibleShares',
 ] as const;

@@ -1,8 +1,11 @@
-// Starts and extends the user's shares.
+// Starts and changes the user's shares.
 import { MINUTE_MS } from '../../config/time';
 import type { SharingWindow } from '../../helpers/sharing/sharingWindow';
 import {
   generatedApi,
+  type HomeTripRequest,
+  type OwnShareResponse,
+  type ShareUpdateRequest,
   type TripStartRequest,
 } from '../../services/api/generatedApi';
 import type { AppThunk } from '../types';
@@ -19,7 +22,23 @@ export const SHARE_EXTENSION_MINUTES = 15;
 
 const { endpoints, util } = generatedApi;
 
-/** Rejects with an ApiError. GPS starts without waiting for the list of shares to be refetched. */
+/** Lets GPS start and screens update without waiting for the list of shares to be refetched. */
+function cacheOwnShare(share: OwnShareResponse): AppThunk {
+  return dispatch => {
+    if (share.stoppedAt === null) {
+      dispatch(
+        util.updateQueryData('listOwnShares', undefined, shares => {
+          const index = shares.findIndex(
+            ({ outingId }) => outingId === share.outingId
+          );
+          shares[index === -1 ? shares.length : index] = share;
+        })
+      );
+    }
+  };
+}
+
+/** Rejects with an ApiError. */
 export function startTrip({
   sharingWindow,
   ...trip
@@ -34,14 +53,35 @@ export function startTrip({
     const share = await dispatch(
       endpoints.startTrip.initiate(request, { track: false })
     ).unwrap();
-    if (share.stoppedAt === null) {
-      dispatch(
-        util.updateQueryData('listOwnShares', undefined, shares => [
-          ...shares.filter(({ outingId }) => outingId !== share.outingId),
-          share,
-        ])
-      );
-    }
+    dispatch(cacheOwnShare(share));
+  };
+}
+
+/** Rejects with an ApiError. */
+export function startHomeTrip(
+  request: HomeTripRequest
+): AppThunk<Promise<void>> {
+  return async dispatch => {
+    const share = await dispatch(
+      endpoints.startHomeTrip.initiate(request, { track: false })
+    ).unwrap();
+    dispatch(cacheOwnShare(share));
+  };
+}
+
+/** Rejects with an ApiError. */
+export function updateShare(
+  shareId: string,
+  shareUpdateRequest: ShareUpdateRequest
+): AppThunk<Promise<void>> {
+  return async dispatch => {
+    const share = await dispatch(
+      endpoints.updateShare.initiate(
+        { shareId, shareUpdateRequest },
+        { track: false }
+      )
+    ).unwrap();
+    dispatch(cacheOwnShare(share));
   };
 }
 
@@ -55,13 +95,7 @@ export function extendShare(shareId: string): AppThunk<Promise<void>> {
     const endTimeMs =
       Date.parse(share.endsAt) + SHARE_EXTENSION_MINUTES * MINUTE_MS;
     await dispatch(
-      endpoints.updateShare.initiate(
-        {
-          shareId,
-          shareUpdateRequest: { endsAt: new Date(endTimeMs).toISOString() },
-        },
-        { track: false }
-      )
-    ).unwrap();
+      updateShare(shareId, { endsAt: new Date(endTimeMs).toISOString() })
+    );
   };
 }

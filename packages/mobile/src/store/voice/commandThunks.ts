@@ -1,7 +1,10 @@
 // Carries out each voice command, and words its reply.
 
 import { SECOND_MS } from '../../config/time';
-import { buildOutingConversationId } from '../../helpers/chat/conversationIds';
+import {
+  buildDirectConversationId,
+  buildOutingConversationId,
+} from '../../helpers/chat/conversationIds';
 import { describeApiError } from '../../helpers/formatting/describeError';
 import { describeDuration } from '../../helpers/guidance/spokenMeasures';
 import { findCurrentOuting } from '../../helpers/outings/currentOuting';
@@ -31,6 +34,7 @@ import {
 } from '../preferences/preferenceSelectors';
 import { selectUserId } from '../session/sessionSelectors';
 import { settingsChanged } from '../settings/settingsSlice';
+import { selectOutingShare } from '../sharing/sharingSelectors';
 import type { AppThunk, RootState } from '../types';
 
 function findAddressedOuting(state: RootState): OutingResponse | undefined {
@@ -72,20 +76,34 @@ function describeRemainingTime(state: RootState): string {
   });
 }
 
+/** A home trip has no chat, so its group is its audience. */
+function listGroupConversationIds(
+  state: RootState,
+  outing: OutingResponse
+): string[] {
+  if (!outing.isHomeTrip) {
+    return [buildOutingConversationId(outing.id)];
+  }
+  const audience = selectOutingShare(state, outing.id)?.audience ?? [];
+  return audience.map(viewerId =>
+    buildDirectConversationId(outing.organiserId, viewerId)
+  );
+}
+
 function sendLateMessage(): AppThunk<string> {
   return (dispatch, getState) => {
     const state = getState();
     const t = selectTranslator(state);
     const outing = findAddressedOuting(state);
-    if (!outing) {
+    const conversationIds = outing
+      ? listGroupConversationIds(state, outing)
+      : [];
+    if (!outing || conversationIds.length === 0) {
       return t('voice.noOuting');
     }
-    dispatch(
-      queueMessage({
-        conversationId: buildOutingConversationId(outing.id),
-        text: t('voice.lateMessage'),
-      })
-    );
+    for (const conversationId of conversationIds) {
+      dispatch(queueMessage({ conversationId, text: t('voice.lateMessage') }));
+    }
     return t(
       selectIsOffline(state)
         ? 'voice.lateMessageQueued'

@@ -27,5 +27,9 @@ class TripTooEarlyError(ConflictError):
     code = "trip_too_early"
 
 
+class AudienceEmptyError(ConflictError):
+    code = "audience_empty"
+
+
 class ShareClosedError(ConflictError):
     code = "share_closed"

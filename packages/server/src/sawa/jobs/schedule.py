@@ -16,6 +16,7 @@ from sawa.services.outings.state import close_expired_outings
 from sawa.services.rate_limits import delete_expired_rate_counters
 from sawa.services.road_reports.lifecycle import delete_expired_reports
 from sawa.services.road_reports.subscriptions import delete_expired_report_subscriptions
+from sawa.services.saved_destinations.home_trips import delete_finished_home_trips
 from sawa.services.shares.lifecycle import delete_stopped_shares, stop_expired_shares
 from sawa.services.shares.signal_loss import (
     report_lost_child_signals,
@@ -55,6 +56,7 @@ JOBS = [
     Job(wrap_in_transaction(delete_idle_sessions), PURGE_INTERVAL),
     Job(wrap_in_transaction(delete_old_errands), PURGE_INTERVAL),
     Job(wrap_in_transaction(delete_stopped_shares), PURGE_INTERVAL),
+    Job(wrap_in_transaction(delete_finished_home_trips), PURGE_INTERVAL),
     Job(wrap_in_transaction(delete_finished_transit_trips), PURGE_INTERVAL),
     Job(delete_consumed_broker_messages, PURGE_INTERVAL),
     Job(wrap_in_transaction(delete_expired_rate_counters), PURGE_INTERVAL),

@@ -13,6 +13,7 @@ from sawa.models import places as places
 from sawa.models import rate_counters as rate_counters
 from sawa.models import regions as regions
 from sawa.models import road_reports as road_reports
+from sawa.models import saved_destinations as saved_destinations
 from sawa.models import sessions as sessions
 from sawa.models import shares as shares
 from sawa.models import sos as sos

@@ -50,12 +50,15 @@ class Outing(SQLModel, table=True):
     __tablename__ = "outings"
     __table_args__ = (
         Index("ix_outings_closes_at", "closes_at", postgresql_where=text("state <> 'ENDED'")),
+        Index("ix_outings_home_trips", "closes_at", postgresql_where=text("is_home_trip")),
     )
 
     id: UUID = Field(primary_key=True)
     organiser_id: UUID = Field(foreign_key="users.id", index=True)
     title: str
     kind: OutingKind
+    # Leads to the organiser's saved destination, has no other participant, and ends with its share.
+    is_home_trip: bool = False
     dest_lat: float
     dest_lng: float
     dest_name: str

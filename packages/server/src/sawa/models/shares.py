@@ -42,6 +42,8 @@ class LocationShare(SQLModel, table=True):
     signal_lost_at: datetime | None = None
     # Stopped by a change of destination, and not restarted yet.
     is_interrupted: bool = False
+    # Stopped by its owner's arrival.
+    has_arrived: bool = False
     transit_line: str | None = None
     transit_stops_remaining: int | None = None
 

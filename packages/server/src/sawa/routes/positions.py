@@ -8,7 +8,7 @@ from fastapi.concurrency import run_in_threadpool
 from sawa.realtime.position_batcher import write_single_fix
 from sawa.routes.dependencies import DetachedCallerDep, GatewayDep, NowDep, SessionDep, UserDep
 from sawa.schemas.resources import ResourceName
-from sawa.schemas.shares import LocationFix, VisibleShareResponse
+from sawa.schemas.shares import EndedShareResponse, LocationFix, VisibleShareResponse
 from sawa.services.shares import responses
 
 router = APIRouter()
@@ -19,6 +19,11 @@ def list_visible_shares(
     session: SessionDep, user: UserDep, now: NowDep
 ) -> list[VisibleShareResponse]:
     return responses.list_visible_shares(session, user.id, now)
+
+
+@router.get("/ended-shares", tags=[ResourceName.POSITIONS])
+def list_ended_shares(session: SessionDep, user: UserDep, now: NowDep) -> list[EndedShareResponse]:
+    return responses.list_ended_shares(session, user.id, now)
 
 
 @router.put("/position", status_code=HTTPStatus.NO_CONTENT)

@@ -12,6 +12,7 @@ from sawa.schemas.circles import ApprovalRequestedNotification, CircleJoinedNoti
 from sawa.schemas.contacts import ContactAcceptedNotification, ContactRequestedNotification
 from sawa.schemas.errands import ErrandNotification
 from sawa.schemas.outings import OutingNotification
+from sawa.schemas.saved_destinations import HomeTripNotification
 from sawa.schemas.shares import (
     ArrivalNotification,
     ChildSignalLostNotification,
@@ -29,6 +30,7 @@ type NotificationContent = Annotated[
     | ContactAcceptedNotification
     | ContactRequestedNotification
     | ErrandNotification
+    | HomeTripNotification
     | MessageNotification
     | OutingNotification
     | SosDeliveryCheckNotification

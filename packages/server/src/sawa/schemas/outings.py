@@ -60,7 +60,7 @@ class AnswerRequest(ApiModel):
 
 
 class ParticipantResponse(ApiModel):
-    """The estimate and `share_ends_at` are null for a viewer who may not see them."""
+    """The estimate and the share's times are null for a viewer who may not see them."""
 
     user: UserSummary
     status: ParticipantStatus
@@ -68,6 +68,7 @@ class ParticipantResponse(ApiModel):
     eta_seconds: int | None = None
     eta_updated_at: datetime | None = None
     sharing_status: SharingStatus
+    share_starts_at: datetime | None = None
     share_ends_at: datetime | None = None
 
 
@@ -77,6 +78,7 @@ class OutingResponse(ApiModel):
     organiser: UserSummary
     title: str
     kind: OutingKind
+    is_home_trip: bool
     dest_lat: float
     dest_lng: float
     dest_name: str

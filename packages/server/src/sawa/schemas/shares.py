@@ -50,14 +50,20 @@ class ShareUpdateRequest(ApiModel):
 
 
 class TripSummary(ApiModel):
+    """Without the destination's coordinates, since a viewer need not be a participant."""
+
     outing_id: UUID
     title: str
     dest_name: str
-    dest_lat: float
-    dest_lng: float
+    is_home_trip: bool
     travel_mode: TravelMode
     eta_seconds: int | None
     eta_updated_at: datetime | None
+
+
+class OwnTripSummary(TripSummary):
+    dest_lat: float
+    dest_lng: float
 
 
 class ShareSettings(ApiModel):
@@ -74,7 +80,7 @@ class OwnShareResponse(ShareSettings):
     audience_users: list[UserSummary]
     # Whether the caller's phone is the one that sends the fixes.
     is_sending_device: bool
-    trip: TripSummary | None
+    trip: OwnTripSummary | None
 
 
 class LocationFix(GeoPoint):
@@ -108,6 +114,15 @@ class VisibleShareResponse(ApiModel):
     transit_line: str | None
     transit_stops_remaining: int | None
     position: PositionResponse | None
+
+
+class EndedShareResponse(ApiModel):
+    """A trip's share that the caller could see until recently."""
+
+    user: UserSummary
+    outing_id: UUID
+    stopped_at: datetime
+    has_arrived: bool
 
 
 class PositionUpdateEvent(LocationFix):

@@ -5,11 +5,12 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlmodel import Session, col, select
+from sqlmodel import Session, col, exists, select
 
 from sawa.helpers.geo import LatLng, compute_distance_meters
 from sawa.models.outings import Outing, Participant, TravelMode
 from sawa.models.shares import LocationShare, Position
+from sawa.models.transit_trips import TransitTrip, TransitTripState
 from sawa.schemas.shares import EtaEvent
 from sawa.services.events import publish_events
 from sawa.services.shares.lock import acquire_shared_sharing_lock
@@ -55,14 +56,21 @@ def is_estimate_due(participant: Participant, position: Position) -> bool:
 
 
 def list_due_estimates(session: Session, now: datetime) -> list[DueEstimate]:
-    """A transit rider's estimate follows the itinerary, and is never routed from a moving bus."""
+    """Skip riders who follow an itinerary, whose phones report their own estimates.
+
+    Other transit riders get an empty estimate, whose time tells viewers that fixes still arrive.
+    """
+    has_itinerary = exists().where(
+        col(TransitTrip.share_id) == LocationShare.id,
+        col(TransitTrip.state) == TransitTripState.ACTIVE,
+    )
     rows = session.exec(
         select(LocationShare.id, Participant, Outing, Position)
         .select_from(LocationShare)
         .join(Participant, IS_PARTICIPANT_OF_SHARE)
         .join(Outing, col(Outing.id) == LocationShare.outing_id)
         .join(Position, col(Position.user_id) == LocationShare.user_id)
-        .where(is_share_open(now), Participant.travel_mode != TravelMode.TRANSIT)
+        .where(is_share_open(now), ~has_itinerary)
     )
     return [
         DueEstimate(
@@ -91,6 +99,12 @@ def record_estimates(session: Session, estimates: Collection[Estimate], now: dat
     addressed_events = []
     for share_id, viewer_ids, participant, position in rows:
         estimate = estimates_by_share_id[share_id]
+        # The rider's phone may have sent its first estimate since the job listed this share.
+        is_reported_by_rider = (
+            participant.travel_mode == TravelMode.TRANSIT and participant.eta_seconds is not None
+        )
+        if estimate.origin and is_reported_by_rider:
+            continue
         participant.eta_seconds = estimate.eta_seconds
         participant.eta_updated_at = estimate.updated_at
         if position and estimate.origin:

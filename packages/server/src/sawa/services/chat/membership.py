@@ -20,7 +20,9 @@ from sawa.models.outings import Outing, Participant, ParticipantStatus
 from sawa.models.users import User
 from sawa.services.relationships import are_circle_peers, find_blocked_ids, has_contact_row
 
-IS_IN_OUTING_CHAT = col(Participant.status) != ParticipantStatus.DECLINED
+IS_IN_OUTING_CHAT = and_(
+    col(Participant.status) != ParticipantStatus.DECLINED, ~col(Outing.is_home_trip)
+)
 # Both members of a direct conversation see all of it.
 DIRECT_JOIN_TIME = datetime.fromtimestamp(0, UTC)
 

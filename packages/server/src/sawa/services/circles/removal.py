@@ -19,6 +19,7 @@ from sawa.services.notifications import withdraw_notifications, withdraw_notific
 from sawa.services.outings.child_consent import find_missing_consents
 from sawa.services.outings.participation import leave_outing
 from sawa.services.relationships import find_circle_peer_ids
+from sawa.services.saved_destinations.viewers import delete_saved_viewers_between
 from sawa.services.shares.lock import acquire_sharing_lock
 from sawa.services.shares.visibility import is_share_open
 
@@ -101,6 +102,7 @@ def end_membership(session: Session, circle_id: UUID, user_id: UUID, now: dateti
     session.exec(delete(ChildInvite).filter_by(circle_id=circle_id, parent_id=user_id))
     former_peer_ids = find_member_ids(session, circle_id) - find_circle_peer_ids(session, user_id)
     separate_audiences(session, user_id, former_peer_ids, now)
+    delete_saved_viewers_between(session, user_id, former_peer_ids)
     separate_from_children(session, user_id, former_peer_ids, now)
     withdraw_notifications_between(session, user_id, former_peer_ids)
     withdraw_approval_notifications(session, circle_id, user_id)

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlmodel import Session, select
 
-from sawa.errors.base import NotFoundError
+from sawa.errors.base import ForbiddenError, NotFoundError
 from sawa.errors.outings import OrganiserRequiredError, OutingEndedError
 from sawa.models.outings import Outing, Participant
 from sawa.schemas.resources import ResourceName
@@ -47,6 +47,13 @@ def lock_organised_outing(session: Session, outing_id: UUID, user_id: UUID) -> O
 def require_not_closed(outing: Outing, now: datetime) -> None:
     if outing.closes_at <= now:
         raise OutingEndedError(f"Outing {outing.id} closed at {outing.closes_at}")
+
+
+def require_not_home_trip(outing: Outing) -> None:
+    if outing.is_home_trip:
+        raise ForbiddenError(
+            f"Outing {outing.id} is a home trip, which takes no invitation, edit or second share"
+        )
 
 
 def list_participants(session: Session, outing_id: UUID) -> list[Participant]:

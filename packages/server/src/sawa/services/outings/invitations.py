@@ -17,6 +17,7 @@ from sawa.services.outings.access import (
     lock_organised_outing,
     publish_outing_change,
     require_not_closed,
+    require_not_home_trip,
 )
 from sawa.services.outings.child_consent import request_consents
 from sawa.services.outings.notifications import notify_from_organiser
@@ -80,4 +81,5 @@ def invite_users(
     enforce_rate_limit(session, INVITATION_LIMIT, user.id, now)
     outing = lock_organised_outing(session, outing_id, user.id)
     require_not_closed(outing, now)
+    require_not_home_trip(outing)
     add_invitees(session, outing, user, invitee_ids, now)

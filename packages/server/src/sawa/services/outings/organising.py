@@ -15,6 +15,7 @@ from sawa.services.outings.access import (
     list_participants,
     lock_organised_outing,
     require_not_closed,
+    require_not_home_trip,
 )
 from sawa.services.outings.invitations import INVITATION_LIMIT, add_invitees
 from sawa.services.outings.notifications import notify_from_organiser
@@ -36,6 +37,20 @@ def check_start_time(start_at: datetime, now: datetime) -> None:
         )
 
 
+def insert_outing(session: Session, outing: Outing, now: datetime) -> Participant:
+    """Store `outing`, and return its organiser as the first participant."""
+    session.add(outing)
+    session.flush()
+    organiser = Participant(
+        outing_id=outing.id,
+        user_id=outing.organiser_id,
+        status=ParticipantStatus.ACCEPTED,
+        joined_at=now,
+    )
+    session.add(organiser)
+    return organiser
+
+
 def create_outing(
     session: Session, user: User, request: OutingCreateRequest, now: datetime
 ) -> None:
@@ -51,13 +66,7 @@ def create_outing(
         organiser_id=user.id,
         closes_at=request.start_at + OUTING_WINDOW,
     )
-    session.add(outing)
-    session.flush()
-    session.add(
-        Participant(
-            outing_id=outing.id, user_id=user.id, status=ParticipantStatus.ACCEPTED, joined_at=now
-        )
-    )
+    insert_outing(session, outing, now)
     add_invitees(session, outing, user, request.invitee_ids, now)
 
 
@@ -91,6 +100,7 @@ def update_outing(
 ) -> None:
     outing = lock_organised_outing(session, outing_id, user.id)
     require_not_closed(outing, now)
+    require_not_home_trip(outing)
     is_rescheduled = details.start_at != outing.start_at
     is_relocated = (details.dest_lat, details.dest_lng) != (outing.dest_lat, outing.dest_lng)
     if is_rescheduled:

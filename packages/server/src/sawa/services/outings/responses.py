@@ -108,6 +108,7 @@ def build_participant(
     )
     if trip and trip.is_estimate_visible:
         response.sharing_status = get_open_share_status(trip.share, trip.position)
+        response.share_starts_at = trip.share.starts_at
         response.share_ends_at = trip.share.ends_at
         response.eta_seconds = participant.eta_seconds
         response.eta_updated_at = participant.eta_updated_at

@@ -17,10 +17,16 @@ from sawa.models.outings import (
 )
 from sawa.models.shares import LocationShare
 from sawa.models.users import User
+from sawa.schemas.notifications import NotificationContent
+from sawa.schemas.saved_destinations import HomeTripNotification
 from sawa.schemas.shares import ArrivalNotification, TripStartedNotification, TripStartRequest
 from sawa.services.authentication import Caller
 from sawa.services.notifications import notify_users
-from sawa.services.outings.access import lock_participation, require_not_closed
+from sawa.services.outings.access import (
+    lock_participation,
+    require_not_closed,
+    require_not_home_trip,
+)
 from sawa.services.outings.participation import is_share_of
 from sawa.services.outings.state import OUTING_WINDOW, refresh_outing_state
 from sawa.services.profiles import require_display_name
@@ -55,20 +61,28 @@ def compute_share_end(request: TripStartRequest, outing: Outing, now: datetime) 
     return min(now + timedelta(minutes=minutes), outing.closes_at)
 
 
+def build_trip_notification(
+    outing: Outing, status: ParticipantStatus, name: str
+) -> NotificationContent:
+    has_arrived = status == ParticipantStatus.ARRIVED
+    if outing.is_home_trip:
+        return HomeTripNotification(name=name, has_arrived=has_arrived)
+    if has_arrived:
+        return ArrivalNotification(name=name, dest_name=outing.dest_name)
+    return TripStartedNotification(name=name, dest_name=outing.dest_name)
+
+
 def notify_trip_viewers(
-    session: Session,
-    outing: Outing,
-    participant: Participant,
-    content_class: type[TripStartedNotification | ArrivalNotification],
-    now: datetime,
+    session: Session, outing: Outing, participant: Participant, now: datetime
 ) -> None:
+    """Announce the departure or the arrival that `participant.status` records."""
     user = session.get_one(User, participant.user_id)
     viewer_ids = find_estimate_viewer_ids(session, is_share_of(participant), is_share_open(now))
     viewer_ids.update(session.exec(select_unblocked_attendee_ids(outing.id, user.id)))
     notify_users(
         session,
         viewer_ids - {user.id},
-        content_class(name=require_display_name(user), dest_name=outing.dest_name),
+        build_trip_notification(outing, participant.status, require_display_name(user)),
         actor_id=user.id,
         subject_id=outing.id,
         now=now,
@@ -95,7 +109,20 @@ def start_trip(session: Session, caller: Caller, request: TripStartRequest, now:
             raise ConflictError(f"id {request.id} is in use")
         return
     require_travel_allowed(outing, participant, now)
+    require_not_home_trip(outing)
     finish_previous_trip(session, participant, now)
+    open_trip_share(session, caller, outing, participant, request, now)
+
+
+def open_trip_share(
+    session: Session,
+    caller: Caller,
+    outing: Outing,
+    participant: Participant,
+    request: TripStartRequest,
+    now: datetime,
+) -> None:
+    user_id = caller.user.id
     is_departure = participant.status != ParticipantStatus.ON_THE_WAY
     participant.status = ParticipantStatus.ON_THE_WAY
     participant.travel_mode = request.travel_mode
@@ -112,16 +139,21 @@ def start_trip(session: Session, caller: Caller, request: TripStartRequest, now:
     open_share(session, share)
     if is_departure:
         participant.departed_at = now
-        notify_trip_viewers(session, outing, participant, TripStartedNotification, now)
+        notify_trip_viewers(session, outing, participant, now)
     refresh_outing_state(session, outing, now)
 
 
 def record_arrival(
     session: Session, outing: Outing, participant: Participant, now: datetime
 ) -> None:
-    notify_trip_viewers(session, outing, participant, ArrivalNotification, now)
-    finish_previous_trip(session, participant, now)
     participant.status = ParticipantStatus.ARRIVED
+    notify_trip_viewers(session, outing, participant, now)
+    session.exec(
+        update(LocationShare)
+        .where(is_share_of(participant), is_share_open(now))
+        .values(has_arrived=True)
+    )
+    finish_previous_trip(session, participant, now)
     refresh_outing_state(session, outing, now)
 
 

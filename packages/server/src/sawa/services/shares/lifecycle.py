@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement
 from sqlmodel import Session, col, delete, exists, select, tuple_, update
 
-from sawa.models.outings import Participant
+from sawa.models.outings import Outing, OutingState, Participant
 from sawa.models.shares import LocationShare, Position
 from sawa.schemas.resources import ResourceName
 from sawa.services.events import publish_change
@@ -62,6 +62,17 @@ def stop_shares(session: Session, now: datetime, *conditions: ColumnElement[bool
         .values(eta_seconds=None, eta_updated_at=None)
     )
     delete_unshared_positions(session, {share.user_id for share in shares}, now)
+    close_home_trips(session, [outing_id for outing_id, _user_id in trip_keys], now)
+
+
+def close_home_trips(session: Session, outing_ids: Collection[UUID], now: datetime) -> None:
+    session.exec(
+        update(Outing)
+        .where(
+            col(Outing.id).in_(outing_ids), col(Outing.is_home_trip), col(Outing.closes_at) > now
+        )
+        .values(state=OutingState.ENDED, ended_at=now, closes_at=now)
+    )
 
 
 def delete_unshared_positions(session: Session, user_ids: Collection[UUID], now: datetime) -> None:

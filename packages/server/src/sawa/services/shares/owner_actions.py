@@ -14,6 +14,7 @@ from sawa.schemas.shares import MAX_SHARE_MINUTES, OwnShareResponse, ShareUpdate
 from sawa.services.authentication import Caller
 from sawa.services.outings.access import find_participant_ids
 from sawa.services.relationships import find_circle_peer_ids
+from sawa.services.saved_destinations.viewers import replace_saved_viewers
 from sawa.services.shares.lifecycle import publish_share_change, stop_shares
 from sawa.services.shares.lock import acquire_sharing_lock
 from sawa.services.shares.responses import build_own_share
@@ -52,6 +53,8 @@ def change_audience(session: Session, share: LocationShare, audience: list[UUID]
     # Reaches the viewers who are about to be removed.
     publish_share_change(session, [share])
     share.audience = restrict_audience(session, share.user_id, share.outing_id, audience)
+    if session.get_one(Outing, share.outing_id).is_home_trip:
+        replace_saved_viewers(session, share.user_id, share.audience)
 
 
 def change_end_time(

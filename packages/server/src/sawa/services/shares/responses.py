@@ -1,26 +1,32 @@
 """Reads shares: the caller's own, and those whose position the caller may see."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement
+from sqlalchemy.dialects.postgresql import distinct_on
 from sqlmodel import Session, and_, any_, col, literal, select
 
 from sawa.models.outings import Outing, Participant
 from sawa.models.shares import LocationShare, Position
 from sawa.schemas.shares import (
+    EndedShareResponse,
     OwnShareResponse,
+    OwnTripSummary,
     PositionResponse,
     TripSummary,
     VisibleShareResponse,
 )
 from sawa.services.authentication import Caller
+from sawa.services.relationships import find_related_user_ids
 from sawa.services.shares.visibility import (
     POSITION_VIEWER_IDS,
     get_open_share_status,
     is_share_open,
 )
 from sawa.services.user_summaries import build_user_summaries
+
+ENDED_SHARE_LISTING_TIME = timedelta(minutes=30)
 
 IS_PARTICIPANT_OF_SHARE = and_(
     col(Participant.outing_id) == LocationShare.outing_id,
@@ -35,12 +41,12 @@ SHARE_QUERY = (
 )
 
 
-def build_trip_summary(
-    outing: Outing | None, participant: Participant | None
-) -> TripSummary | None:
+def build_trip_summary[Summary: TripSummary](
+    summary_class: type[Summary], outing: Outing | None, participant: Participant | None
+) -> Summary | None:
     if outing is None or participant is None:
         return None
-    return TripSummary(**outing.model_dump(), **participant.model_dump())
+    return summary_class(**outing.model_dump(), **participant.model_dump())
 
 
 def build_own_shares(
@@ -54,7 +60,7 @@ def build_own_shares(
             **share.model_dump(),
             audience_users=[users[viewer_id] for viewer_id in share.audience],
             is_sending_device=share.session_id == caller.session_id,
-            trip=build_trip_summary(outing, participant),
+            trip=build_trip_summary(OwnTripSummary, outing, participant),
         )
         for share, outing, participant, _position in rows
     ]
@@ -86,8 +92,26 @@ def list_visible_shares(
             **share.model_dump(),
             user=users[share.user_id],
             sharing_status=get_open_share_status(share, position),
-            trip=build_trip_summary(outing, participant),
+            trip=build_trip_summary(TripSummary, outing, participant),
             position=PositionResponse.model_validate(position) if position else None,
         )
         for share, outing, participant, position in rows
     ]
+
+
+def list_ended_shares(session: Session, viewer_id: UUID, now: datetime) -> list[EndedShareResponse]:
+    """Return each user's last stopped trip share, so that a viewer learns why a marker is gone."""
+    shares = session.exec(
+        select(LocationShare)
+        .where(
+            # Implied by the last condition, but this one can use the index.
+            col(LocationShare.user_id).in_(find_related_user_ids(session, viewer_id)),
+            col(LocationShare.outing_id).is_not(None),
+            col(LocationShare.stopped_at) > now - ENDED_SHARE_LISTING_TIME,
+            literal(viewer_id) == any_(POSITION_VIEWER_IDS),
+        )
+        .ext(distinct_on(col(LocationShare.user_id)))
+        .order_by(col(LocationShare.user_id), col(LocationShare.stopped_at).desc())
+    ).all()
+    users = build_user_summaries(session, viewer_id, {share.user_id for share in shares})
+    return [EndedShareResponse(**share.model_dump(), user=users[share.user_id]) for share in shares]
