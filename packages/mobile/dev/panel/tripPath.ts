@@ -1,9 +1,14 @@
-// The rest of the simulated phone's trip: its transit itinerary, or the route to its outing.
+// The rest of the simulated phone's trip: its guided route, its transit itinerary, or the route to its outing.
 
 import type { GeoPoint } from '../../src/helpers/geo';
+import { sliceLine } from '../../src/helpers/guidance/routeLine';
 import { parseRouteGeometry } from '../../src/helpers/routeGeometry';
 import type { TransitProgress } from '../../src/helpers/transit/progress';
 import type { ItineraryLeg } from '../../src/services/api/generatedApi';
+import {
+  selectGuidedRoute,
+  selectOffsetMeters,
+} from '../../src/store/guidance/guidanceSelectors';
 import {
   selectTransitProgress,
   selectTransitTrip,
@@ -46,6 +51,19 @@ export async function findTripPath(phone: SimulatedPhone): Promise<GeoPoint[]> {
   }
   const origin = { lat: location.lat, lng: location.lng };
   const state = phone.application.store.getState();
+  const guidedRoute = selectGuidedRoute(state);
+  if (guidedRoute) {
+    const remainingLine = sliceLine(
+      guidedRoute.line,
+      selectOffsetMeters(state),
+      Infinity
+    );
+    return [
+      origin,
+      ...remainingLine.map(({ point }) => point),
+      guidedRoute.destination,
+    ];
+  }
   const transitTrip = selectTransitTrip(state);
   const points = transitTrip
     ? listRemainingPoints(transitTrip.legs, selectTransitProgress(state))

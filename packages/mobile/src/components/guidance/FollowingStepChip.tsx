@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { defineStyles, useThemedStyles } from '../../context/AppearanceContext';
 import { formatInstruction } from '../../helpers/guidance/instructionText';
 import {
+  selectFollowingStep,
   selectNextStep,
   selectRouteStatus,
 } from '../../store/guidance/guidanceSelectors';
@@ -22,7 +23,7 @@ export function FollowingStepChip(): ReactElement | null {
   const styles = useThemedStyles(createStyles);
   const status = useAppSelector(selectRouteStatus);
   const nextStep = useAppSelector(selectNextStep);
-  const step = useAppSelector(state => selectNextStep(state, 1));
+  const step = useAppSelector(selectFollowingStep);
 
   if (
     status !== 'onRoute' ||

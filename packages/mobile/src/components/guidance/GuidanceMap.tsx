@@ -23,8 +23,8 @@ interface GuidanceMapProps extends Omit<MapCanvasProps, 'camera'> {
   destination: GeoPoint;
 }
 
-/** Moves the phone below the middle of the map, so that more of the road ahead shows. */
-const FOLLOW_TOP_INSET_FRACTION = 0.3;
+/** The phone is centred in a band above the controls, so that more of the road ahead shows. */
+const FOLLOW_BAND_FRACTION = 0.28;
 
 export function GuidanceMap({
   cameraMode,
@@ -73,7 +73,10 @@ export function GuidanceMap({
       topInset={
         camera === overviewCamera
           ? topInset
-          : height * FOLLOW_TOP_INSET_FRACTION
+          : Math.max(
+              0,
+              height * (1 - FOLLOW_BAND_FRACTION) - mapProps.bottomInset
+            )
       }
     >
       {route && <RoutePolylines route={route} />}

@@ -127,6 +127,8 @@ export function describePrompt(
   if (stage === 'now') {
     const closeActions = steps
       .slice(stepIndex + 1, stepIndex + stepCount)
+      // The instruction for a roundabout already names its exit.
+      .filter(closeStep => closeStep.type !== 'exit_roundabout')
       .map(closeStep => describeAction(closeStep, t));
     return [formatInstruction(step, t), ...closeActions].reduce(
       (first, second) => t('guidance.prompts.then', { first, second })

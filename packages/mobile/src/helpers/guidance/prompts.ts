@@ -70,6 +70,20 @@ function countCloseSteps(
     .filter(step => step.offsetMeters <= endOffsetMeters).length;
 }
 
+function isRepetition(
+  lastPrompt: Prompt,
+  stage: PromptStage,
+  distanceMeters: number
+): boolean {
+  // The two are worded alike, and speeding up can make one fall due right after the other.
+  if (lastPrompt.stage === 'early' && stage === 'prepare') {
+    return distanceMeters > lastPrompt.distanceMeters / 2;
+  }
+  return (
+    PROMPT_STAGES.indexOf(lastPrompt.stage) >= PROMPT_STAGES.indexOf(stage)
+  );
+}
+
 /** Returns null unless a prompt later than `lastPrompt` is due. */
 export function findDuePrompt(
   route: GuidedRoute,
@@ -85,7 +99,7 @@ export function findDuePrompt(
 
   const isSpoken =
     lastPrompt?.stepIndex === stepIndex &&
-    PROMPT_STAGES.indexOf(lastPrompt.stage) >= PROMPT_STAGES.indexOf(stage);
+    isRepetition(lastPrompt, stage, distanceMeters);
   const isNextStageImminent =
     findStage(
       distanceMeters - speedMps * PROMPT_SPACING_SECONDS,

@@ -95,11 +95,20 @@ describe('prompts', () => {
 
   test('slowing down after a prompt does not repeat it', () => {
     const { prompts } = followRoute([
-      ...buildEastboundTrack(0, 900, 30),
-      ...buildEastboundTrack(900, 1400, 5),
+      ...buildEastboundTrack(0, 1020, 30),
+      ...buildEastboundTrack(1020, 1400, 5),
     ]);
 
     expect(prompts.map(({ stage }) => stage)).toEqual(['early', 'prepare']);
+  });
+
+  test('speeding up after a prompt does not repeat it', () => {
+    const { prompts } = followRoute([
+      ...buildEastboundTrack(0, 510, 5),
+      ...buildEastboundTrack(510, 900, 30),
+    ]);
+
+    expect(prompts.map(({ stage }) => stage)).toEqual(['continue', 'early']);
   });
 
   test('a prompt that the next one would interrupt is left out', () => {

@@ -10,11 +10,11 @@ import {
   type CameraMode,
 } from '../../components/guidance/GuidanceMap';
 import { GuidanceSheet } from '../../components/guidance/GuidanceSheet';
+import { GuidedDestinationMarker } from '../../components/guidance/GuidedDestinationMarker';
 import { ManoeuvreCard } from '../../components/guidance/ManoeuvreCard';
 import { ParticipantMarkers } from '../../components/guidance/ParticipantMarkers';
 import { SoundToggles } from '../../components/guidance/SoundToggles';
 import { SpeedBadge } from '../../components/guidance/SpeedBadge';
-import { DestinationMarker } from '../../components/map/DestinationMarker';
 import { ReportVoteCard } from '../../components/roadReports/ReportVoteCard';
 import { RoadReportButton } from '../../components/roadReports/RoadReportButton';
 import { RoadReportMarkers } from '../../components/roadReports/RoadReportMarkers';
@@ -43,7 +43,7 @@ export function GuidanceScreen({
   const isDriving = useAppSelector(selectIsDriving);
   const [cameraMode, setCameraMode] = useState<CameraMode>('follow');
   const [cardHeight, setCardHeight] = useState(0);
-  const [sheetHeight, setSheetHeight] = useState(0);
+  const [controlsHeight, setControlsHeight] = useState(0);
 
   useEffect(() => {
     if (trip === null && isFocused) {
@@ -62,19 +62,16 @@ export function GuidanceScreen({
           cameraMode={cameraMode}
           destination={trip.destination}
           topInset={insets.top + spacing.md + cardHeight}
-          bottomInset={sheetHeight}
+          bottomInset={controlsHeight}
           onPan={() => setCameraMode('free')}
         >
-          <DestinationMarker
-            point={trip.destination}
-            name={trip.destinationName}
-          />
+          <GuidedDestinationMarker trip={trip} />
           <RoadReportMarkers />
           <ParticipantMarkers />
         </GuidanceMap>
         <View
           pointerEvents="box-none"
-          style={[styles.overlay, { marginTop: insets.top }]}
+          style={[styles.upperOverlay, { marginTop: insets.top }]}
         >
           <View
             onLayout={({ nativeEvent }) =>
@@ -90,21 +87,24 @@ export function GuidanceScreen({
             </View>
             {isGuiding && <SoundToggles isDriving={isDriving} />}
           </View>
-          <VoiceReplyCard />
-          <ReportVoteCard />
-          <View pointerEvents="box-none" style={styles.lowerControls}>
-            <View pointerEvents="box-none" style={styles.startColumn}>
-              {isDriving && <SpeedBadge />}
-            </View>
-            {isDriving && <RoadReportButton />}
-            {isGuiding && <VoiceCommandButton />}
-          </View>
         </View>
         <View
+          pointerEvents="box-none"
           onLayout={({ nativeEvent }) =>
-            setSheetHeight(nativeEvent.layout.height)
+            setControlsHeight(nativeEvent.layout.height)
           }
         >
+          <View pointerEvents="box-none" style={styles.lowerOverlay}>
+            <VoiceReplyCard />
+            <ReportVoteCard />
+            <View pointerEvents="box-none" style={styles.lowerControls}>
+              <View pointerEvents="box-none" style={styles.startColumn}>
+                {isDriving && <SpeedBadge />}
+              </View>
+              {isDriving && <RoadReportButton />}
+              {isGuiding && <VoiceCommandButton />}
+            </View>
+          </View>
           <GuidanceSheet
             cameraMode={cameraMode}
             onCameraModeChange={setCameraMode}
@@ -118,9 +118,9 @@ export function GuidanceScreen({
 
 const createStyles = defineStyles(palette => ({
   screen: { flex: 1, backgroundColor: palette.background },
-  overlay: { flex: 1, gap: spacing.sm, padding: spacing.md },
+  upperOverlay: { flex: 1, gap: spacing.sm, padding: spacing.md },
+  lowerOverlay: { gap: spacing.sm, padding: spacing.md },
   upperControls: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: spacing.sm,

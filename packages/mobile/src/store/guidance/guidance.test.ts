@@ -6,12 +6,19 @@ import {
   buildTrack,
   LEFT_TURN_WAYPOINTS,
 } from '../../../dev/factories/routes';
+import {
+  buildReceivedSos,
+  SOS_CHANGED_EVENT,
+} from '../../../dev/factories/sos';
 import { buildSettings } from '../../../dev/factories/users';
 import { followTrack, startGuidance } from '../../../dev/testing/guidance';
 import { startApp, type AppOptions } from '../../../dev/testing/startApp';
 import type { TestApp } from '../../../dev/testing/TestApp';
 import { HOUR_MS, MINUTE_MS } from '../../config/time';
-import type { OutingResponse } from '../../services/api/generatedApi';
+import type {
+  OutingResponse,
+  SosResponse,
+} from '../../services/api/generatedApi';
 import { signedOut } from '../session/sessionSlice';
 import { selectGuidedTrip, selectRouteStatus } from './guidanceSelectors';
 import { guidanceEnded } from './guidanceSlice';
@@ -182,6 +189,46 @@ describe('offline', () => {
     expect(app.device.speech.spokenTexts).toEqual([
       'Turn left onto Mill Street',
     ]);
+  });
+});
+
+describe('to an SOS', () => {
+  async function changeGuidedSos(overrides: Partial<SosResponse>) {
+    const destination = buildGridPoint(1500, 1000);
+    const app = await startApp({
+      responses: {
+        planRoute: buildRoutePlan(),
+        listSosEvents: [buildReceivedSos(destination)],
+      },
+    });
+    await startGuidance(app, {
+      source: { type: 'sos', id: 'sos-1' },
+      destination,
+    });
+    app.http.seedResponses({ listSosEvents: [buildReceivedSos(overrides)] });
+    await app.sendEvents(SOS_CHANGED_EVENT);
+    return app;
+  }
+
+  test('a sender who has moved gets one new route', async () => {
+    const destination = buildGridPoint(1500, 1200);
+    const app = await changeGuidedSos(destination);
+
+    await app.advanceTime(20_000);
+    await app.advanceTime(20_000);
+
+    expect(app.http.listRequests('planRoute').slice(1)).toMatchObject([
+      { body: { destination } },
+    ]);
+  });
+
+  test('the end of the SOS deletes the sender’s location and the route', async () => {
+    const app = await changeGuidedSos({ state: 'resolved' });
+
+    expect(app.store.getState().guidance).toMatchObject({
+      trip: null,
+      directions: null,
+    });
   });
 });
 

@@ -119,16 +119,24 @@ export function selectRemainingSeconds(state: RootState): number | null {
     : null;
 }
 
-/** With a `skippedCount` of 1, returns the step after the next one. */
-export function selectNextStep(
-  state: RootState,
-  skippedCount: number = 0
-): Step | undefined {
+function selectNextStepIndex(state: RootState): number {
+  return findNextIndex(
+    selectGuidedRoute(state)?.steps ?? [],
+    selectOffsetMeters(state) - STEP_COMPLETION_METERS
+  );
+}
+
+export function selectNextStep(state: RootState): Step | undefined {
+  return selectGuidedRoute(state)?.steps[selectNextStepIndex(state)];
+}
+
+/** The step after the next one. The exit of a roundabout is part of its entry here. */
+export function selectFollowingStep(state: RootState): Step | undefined {
   const steps = selectGuidedRoute(state)?.steps ?? [];
-  return steps[
-    findNextIndex(steps, selectOffsetMeters(state) - STEP_COMPLETION_METERS) +
-      skippedCount
-  ];
+  const index = selectNextStepIndex(state) + 1;
+  return steps[index]?.type === 'exit_roundabout'
+    ? steps[index + 1]
+    : steps[index];
 }
 
 /** On the route, this is the point of its line, with its bearing there. */

@@ -30,6 +30,7 @@ function selectHasDestinationChanged(state: RootState): boolean {
   const destination = selectGuidedTrip(state)?.destination;
   return (
     outing !== undefined &&
+    selectIsGuiding(state) &&
     (outing.destLat !== destination?.lat || outing.destLng !== destination.lng)
   );
 }
