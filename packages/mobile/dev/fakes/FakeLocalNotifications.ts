@@ -25,12 +25,12 @@ export class FakeLocalNotifications implements LocalNotifications {
   isQuietModeBypassAllowed = true;
   quietModeSettingsOpenCount = 0;
   private pressListener: PressListener | null = null;
-  private readonly unreportedPresses: NotificationPress[] = [];
 
   constructor(
     private readonly permissions: FakePermissions,
     displayed: LocalNotification[] = [],
-    public scheduled: ScheduledNotification[] = []
+    public scheduled: ScheduledNotification[] = [],
+    private readonly unreportedPresses: NotificationPress[] = []
   ) {
     this.tray = new ObservableValue(displayed);
   }

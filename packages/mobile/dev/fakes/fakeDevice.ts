@@ -2,7 +2,10 @@
 
 import { Platform } from 'react-native';
 
-import type { LocalNotification } from '../../src/services/device/notificationTypes';
+import type {
+  LocalNotification,
+  NotificationPress,
+} from '../../src/services/device/notificationTypes';
 import type {
   DeviceInfo,
   DeviceServices,
@@ -37,6 +40,7 @@ export interface FakeDeviceState {
   isKeychainReadable?: boolean;
   isOnline?: boolean;
   isRightToLeft?: boolean;
+  launchPress?: NotificationPress;
   launchUrl?: string;
   location?: FakeLocation | null;
   /** A permission that is not listed is granted. */
@@ -97,7 +101,8 @@ export function createFakeDevice(
     localNotifications: new FakeLocalNotifications(
       permissions,
       state.displayedNotifications,
-      state.scheduledNotifications
+      state.scheduledNotifications,
+      state.launchPress && [state.launchPress]
     ),
     map: fakeMap,
     openSocket: connectivity.wrapSocketFactory(openSocket),

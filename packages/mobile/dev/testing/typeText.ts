@@ -6,7 +6,7 @@ import type { TestApp } from './TestApp';
 
 export function typeText(
   app: TestApp,
-  label: string,
+  label: string | RegExp,
   text: string
 ): Promise<void> {
   return app.runAndWait(() =>

@@ -55,6 +55,8 @@ export function MainTabs(): ReactElement {
       tabBar={props => <MainTabBar {...props} />}
       screenOptions={{
         headerShown: false,
+        // Four labels share one fixed-height row, which larger text would overflow.
+        tabBarAllowFontScaling: false,
         tabBarBadgeStyle: { backgroundColor: palette.accentFill },
         tabBarInactiveTintColor: palette.secondaryText,
         tabBarLabelStyle: { fontSize: typography.detail.fontSize },

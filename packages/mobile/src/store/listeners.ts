@@ -8,6 +8,7 @@ import { startOfflineThreadListeners } from './chat/offlineThreadListeners';
 import { startOutboxListeners } from './chat/outboxListeners';
 import { startTypingListeners } from './chat/typingListeners';
 import { startConnectionListeners } from './connection/connectionListeners';
+import { startBreadcrumbListeners } from './crashReports/breadcrumbListeners';
 import { startDepartureListeners } from './departures/departureListeners';
 import { startDepartureNotificationListeners } from './departures/departureNotificationListeners';
 import { startGuidanceListeners } from './guidance/guidanceListeners';
@@ -35,6 +36,7 @@ import type { AppStore, StoreServices } from './types';
 
 const LISTENER_MODULES = [
   startBackgroundListeners,
+  startBreadcrumbListeners,
   startChatCacheListeners,
   startConnectionListeners,
   startDepartureListeners,

@@ -1,5 +1,6 @@
 // Draws the banner that `showBanner` asks for.
 import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { defineStyles, useThemedStyles } from '../../context/AppearanceContext';
@@ -8,6 +9,7 @@ import { floatingShadow, radii, sizes, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 const TOAST_CONFIG = {
   [BANNER_TOAST_TYPE]: (params: ToastConfigParams<unknown>) => (
     <Banner {...params} />
@@ -37,10 +39,12 @@ function Banner({
 
 export function BannerHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   return (
     <Toast
       config={TOAST_CONFIG}
       type={BANNER_TOAST_TYPE}
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
       topOffset={insets.top + spacing.sm}
     />
   );

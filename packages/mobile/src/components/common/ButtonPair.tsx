@@ -1,6 +1,6 @@
-// A secondary button beside a primary one that is twice as wide.
+// A secondary button beside a primary one that is twice as wide. Large text stacks them.
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import { Button, type ButtonProps } from './Button';
 
@@ -9,20 +9,29 @@ interface ButtonPairProps {
   primary: ButtonProps;
 }
 
+/** Above it, one word no longer fits a third of a small phone. */
+const MAX_ROW_FONT_SCALE = 1.2;
+
 export function ButtonPair({
   secondary,
   primary,
 }: ButtonPairProps): ReactElement {
+  const isRow = useWindowDimensions().fontScale <= MAX_ROW_FONT_SCALE;
   return (
-    <View style={styles.pair}>
-      <Button variant="secondary" {...secondary} style={styles.secondary} />
-      <Button {...primary} style={styles.primary} />
+    <View style={[styles.pair, isRow && styles.row]}>
+      <Button
+        variant="secondary"
+        {...secondary}
+        style={isRow && styles.secondary}
+      />
+      <Button {...primary} style={isRow && styles.primary} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', gap: spacing.sm },
+  pair: { gap: spacing.sm },
+  row: { flexDirection: 'row' },
   secondary: { flex: 1 },
   primary: { flex: 2 },
 });

@@ -42,9 +42,7 @@ export function ListRow({
       {icon && <Icon glyph={icon} color={color} />}
       {leading}
       <View style={styles.texts}>
-        <AppText color={color} numberOfLines={2}>
-          {title}
-        </AppText>
+        <AppText color={color}>{title}</AppText>
         {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
       </View>
       {value !== undefined && (

@@ -87,7 +87,7 @@ const createStyles = defineStyles(palette => ({
   },
   // An input's alignment, unlike a Text's, is not mirrored by the layout.
   rightToLeft: { textAlign: 'right', writingDirection: 'rtl' },
-  leftToRight: { writingDirection: 'ltr' },
+  leftToRight: { textAlign: 'left', writingDirection: 'ltr' },
   focused: { borderColor: palette.accent },
   invalid: { borderColor: palette.danger },
 }));

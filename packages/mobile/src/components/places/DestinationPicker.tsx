@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { GeoPoint } from '../../helpers/geo';
 import type { Destination } from '../../helpers/outings/outingDraft';
+import { useBackButton } from '../../hooks/common/useBackButton';
 import { useOwnPoint } from '../../hooks/location/useOwnPoint';
 import { useFindNearestPlaceQuery } from '../../services/api/generatedApi';
 import { spacing } from '../../theme/tokens';
@@ -36,6 +37,7 @@ export function DestinationPicker({
   const pinName =
     nearestPlace.currentData?.place?.name ?? t('outings.droppedPin');
   const isSearching = query.trim() !== '';
+  useBackButton(onBack);
 
   const pinFooter = (
     <>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SECOND_MS } from '../../config/time';
 import { useAnnouncement } from '../../hooks/common/useAnnouncement';
+import { useBackButton } from '../../hooks/common/useBackButton';
 import { useRingProgress } from '../../hooks/sos/useRingProgress';
 import { SOS_COUNTDOWN_SECONDS } from '../../store/sos/sosSlice';
 import { spacing } from '../../theme/tokens';
@@ -36,7 +37,9 @@ export function SosCountdownView({
     [animateProgress, remainingSeconds]
   );
 
-  // No back button: leaving could be mistaken for cancelling.
+  // There is no way back, since leaving could be mistaken for cancelling.
+  useBackButton(() => {});
+
   return (
     <ScreenLayout
       title={t('sos.title')}

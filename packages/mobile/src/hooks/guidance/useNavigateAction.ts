@@ -36,7 +36,9 @@ export function useNavigateAction(trip: GuidedTrip): NavigateAction {
 
   // Without the permission, the Navigation screen explains what is missing.
   const start = useAsyncAction(async () => {
-    await ensurePermission('location');
+    if (await ensurePermission('location')) {
+      await ensurePermission('preciseLocation');
+    }
     if (!isRunning) {
       dispatch(guidanceStarted(trip));
     }

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { DEFAULT_DESTINATION } from '../../../dev/factories/outings';
 import { buildUserSummary, OTHER_USER } from '../../../dev/factories/users';
+import { installBackButton } from '../../../dev/testing/backButton';
 import { pressControl } from '../../../dev/testing/pressControl';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { NewOutingScreen } from './NewOutingScreen';
@@ -80,4 +81,14 @@ test('trying again after a lost response reuses the id', async () => {
   const creations = listCreations(app);
   expect(creations).toHaveLength(4);
   expect(creations[3].id).toBe(creations[0].id);
+});
+
+test('Back returns from the destination picker to the form', async () => {
+  const pressBack = installBackButton();
+  const app = await renderFormWithDestination();
+  await pressControl(app, 'Lake Park');
+
+  await pressBack(app);
+
+  expect(screen.getByRole('button', { name: 'Create' })).toBeVisible();
 });

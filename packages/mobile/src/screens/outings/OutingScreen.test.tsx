@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   buildOuting,
   buildParticipant,
@@ -157,4 +157,15 @@ test('a trip cannot start more than 12 hours ahead', async () => {
 
   expect(screen.getByText(/You can start your trip from/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Start my trip' })).toBeNull();
+});
+
+test('a map that fails to load gives way to the list of its markers', async () => {
+  const app = await renderOutingWithTrip();
+
+  await app.runAndWait(() =>
+    fireEvent(screen.getByTestId('map'), 'loadFailure')
+  );
+
+  expect(screen.queryByTestId('map')).toBeNull();
+  expect(screen.getByText('Location of Karim')).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import Toast from 'react-native-toast-message';
 import { buildNotification } from '../../../dev/factories/notifications';
 import { buildOuting } from '../../../dev/factories/outings';
-import { startApp } from '../../../dev/testing/startApp';
+import { startApp, TEST_TOKEN } from '../../../dev/testing/startApp';
 
 const DENIED_NOTIFICATIONS = {
   device: { permissions: { notifications: 'denied' } },
@@ -115,6 +115,27 @@ test("accepts an invitation from the notification's button", async () => {
 
   expect(app.http.listRequests('answerInvitation')).toMatchObject([
     { pathParams: { outing_id: 'outing-1' }, body: { isAccepted: true } },
+  ]);
+});
+
+test('keeps the link of a press that launches the app', async () => {
+  const app = await startApp({
+    device: { launchPress: { url: 'sawa://errands' } },
+  });
+
+  expect(app.store.getState().links.pendingUrl).toBe('sawa://errands');
+});
+
+test('runs a button that launches the app with the restored session', async () => {
+  const action = { name: 'acceptInvitation', resourceId: 'outing-1' };
+
+  const app = await startApp({
+    device: { launchPress: { url: 'sawa://outings/outing-1', action } },
+    responses: { answerInvitation: buildOuting() },
+  });
+
+  expect(app.http.listRequests('answerInvitation')).toMatchObject([
+    { authorization: `Bearer ${TEST_TOKEN}` },
   ]);
 });
 

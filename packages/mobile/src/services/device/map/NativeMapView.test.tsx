@@ -1,7 +1,10 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import MapView from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
 import { NativeMapView } from './NativeMapView';
+
+jest.mock('react-native-reanimated', () => ({ useReducedMotion: jest.fn() }));
 
 const point = { lat: 51.5, lng: -3 };
 const coordinate = { latitude: 51.5, longitude: -3 };
@@ -49,10 +52,20 @@ async function updateMap(props = {}) {
 
 beforeEach(() => {
   jest.clearAllMocks();
+  useReducedMotion.mockReturnValue(false);
   takeSnapshot.mockRejectedValue({ code: 'snapshotterError' });
 });
 
 describe('camera', () => {
+  test('jumps to new bounds when motion is reduced', async () => {
+    useReducedMotion.mockReturnValue(true);
+    await renderReadyMap();
+
+    await updateMap({ camera: { type: 'fit', points: [point] } });
+
+    expect(fitToCoordinates.mock.lastCall[1].animated).toBe(false);
+  });
+
   test('waits until the map has a size', async () => {
     render(<NativeMapView {...defaultProps} />);
 

@@ -3,6 +3,7 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { type MapPressEvent } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
 import type { MapCamera, MapViewProps } from '../mapTypes';
 import {
   computeBoundingCorners,
@@ -54,6 +55,7 @@ function PlatformMapView({
 }: MapViewProps): ReactElement {
   const mapRef = useRef<MapView>(null);
   const hasAppliedCamera = useRef(false);
+  const isMotionReduced = useReducedMotion();
   const [isReady, setIsReady] = useState(false);
   const [height, setHeight] = useState(0);
   const loadHandlers = useLoadFailureDetection(mapRef, camera, onLoadFailure);
@@ -62,12 +64,12 @@ function PlatformMapView({
     const map = mapRef.current;
     if (map && camera && isReady && height > 0) {
       const timer = setTimeout(() => {
-        applyCamera(map, camera, hasAppliedCamera.current);
+        applyCamera(map, camera, hasAppliedCamera.current && !isMotionReduced);
         hasAppliedCamera.current = true;
       }, CAMERA_DELAY_MS);
       return () => clearTimeout(timer);
     }
-  }, [camera, isReady, height, topInset, bottomInset]);
+  }, [camera, isReady, isMotionReduced, height, topInset, bottomInset]);
 
   function handlePress({ nativeEvent }: MapPressEvent): void {
     // A marker's press bubbles up to the map.
