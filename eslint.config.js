@@ -49,6 +49,13 @@ const DEVELOPMENT_CODE = {
   message: 'Production code does not import development code.',
 };
 
+// A browser draws such text, and React Native reports an error.
+const TEXT_OUTSIDE_TEXT_COMPONENT = {
+  selector:
+    'JSXElement[openingElement.name.name!=/Text$/] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=/Literal$/])',
+  message: 'A string is rendered only inside a text component.',
+};
+
 function restrictImports(directory, patterns) {
   return {
     files: [`${SOURCE_DIRECTORY}/${directory}/**/*.{ts,tsx}`],
@@ -111,6 +118,10 @@ module.exports = defineConfig(
     rules: {
       'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
     },
+  },
+  {
+    files: [`${SOURCE_DIRECTORY}/**/*.tsx`],
+    rules: { 'no-restricted-syntax': ['error', TEXT_OUTSIDE_TEXT_COMPONENT] },
   },
   restrictImports('*', [NATIVE_DEVICE_LIBRARIES]),
   LAYERS.slice(1).map(layer =>

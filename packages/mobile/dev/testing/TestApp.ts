@@ -1,9 +1,10 @@
 // The real store and services on a fake phone, against the in-memory servers.
 
+import type { UnknownAction } from '@reduxjs/toolkit';
 import { act } from '@testing-library/react-native';
 import { createApplication, type Application } from '../../src/application';
 import type { ServerEvent } from '../../src/services/api/generatedApi';
-import type { AppStore } from '../../src/store/types';
+import type { AppStore, AppThunk } from '../../src/store/types';
 import {
   createFakeDevice,
   readDeviceState,
@@ -63,12 +64,16 @@ export class TestApp {
     await this.launchApp({ ...deviceState, ...stateOverrides });
   }
 
-  /** Runs `trigger`, such as a call on a fake or a dispatch, and waits for its effects. */
+  /** Runs `trigger`, such as a call on a fake, and waits for its effects. */
   async runAndWait(trigger: () => unknown): Promise<void> {
     act(() => {
       trigger();
     });
     await this.waitForIdle();
+  }
+
+  dispatch(action: UnknownAction | AppThunk<unknown>): Promise<void> {
+    return this.runAndWait(() => this.store.dispatch(action));
   }
 
   sendEvents(...events: ServerEvent[]): Promise<void> {
@@ -77,6 +82,12 @@ export class TestApp {
 
   setOnline(isOnline: boolean): Promise<void> {
     return this.runAndWait(() => this.device.connectivity.setOnline(isOnline));
+  }
+
+  setForeground(isForeground: boolean): Promise<void> {
+    return this.runAndWait(() =>
+      this.device.appLifecycle.setForeground(isForeground)
+    );
   }
 
   async advanceTime(durationMs: number): Promise<void> {

@@ -27,12 +27,15 @@ import { startFixUploadListeners } from './sharing/fixUploadListeners';
 import { startShareExpiryListeners } from './sharing/shareExpiryListeners';
 import { startSharingListeners } from './sharing/sharingListeners';
 import { startSosAlertListeners } from './sos/sosAlertListeners';
+import { startSosCacheListeners } from './sos/sosCacheListeners';
 import { startSosReadinessListeners } from './sos/sosReadinessListeners';
 import { startSosSendingListeners } from './sos/sosSendingListeners';
+import { startStorageListeners } from './storage/storageListeners';
 import { startTransitNotificationListeners } from './transit/transitNotificationListeners';
 import { startTransitProgressListeners } from './transit/transitProgressListeners';
 import { startTransitReportListeners } from './transit/transitReportListeners';
 import type { AppStore, StoreServices } from './types';
+import { startVoiceListeners } from './voice/voiceListeners';
 
 const LISTENER_MODULES = [
   startBackgroundListeners,
@@ -58,12 +61,14 @@ const LISTENER_MODULES = [
   startShareExpiryListeners,
   startSharingListeners,
   startSosAlertListeners,
+  startSosCacheListeners,
   startSosReadinessListeners,
   startSosSendingListeners,
   startTransitNotificationListeners,
   startTransitProgressListeners,
   startTransitReportListeners,
   startTypingListeners,
+  startVoiceListeners,
 ];
 
 export function startListeners(
@@ -76,6 +81,7 @@ export function startListeners(
   );
   const persistor = persistStore(store, null, () => {
     startPreferenceListeners(context, persistor.flush);
+    startStorageListeners(context, persistor.flush);
     LISTENER_MODULES.forEach(startModule => startModule(context));
   });
   return () => {

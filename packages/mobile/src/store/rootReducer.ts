@@ -1,6 +1,6 @@
 // Combines the slices, and says which are stored on the phone and which are cleared on sign-out.
 import { combineReducers, type Reducer } from '@reduxjs/toolkit';
-import { persistReducer } from 'redux-persist';
+import { persistReducer, type PersistConfig } from 'redux-persist';
 import { generatedApi } from '../services/api/generatedApi';
 import type { KeyValueStorage } from '../services/device/types';
 import { chatReducer } from './chat/chatSlice';
@@ -11,6 +11,7 @@ import { connectionReducer } from './connection/connectionSlice';
 import { departuresReducer } from './departures/departuresSlice';
 import {
   guidanceReducer,
+  omitSosGuidance,
   STORED_GUIDANCE_FIELDS,
 } from './guidance/guidanceSlice';
 import { linksReducer } from './links/linksSlice';
@@ -40,13 +41,15 @@ export function createRootReducer(storage: KeyValueStorage) {
   function persistSlice<State>(
     key: string,
     reducer: Reducer<State>,
-    whitelist?: (keyof State & string)[]
+    whitelist?: (keyof State & string)[],
+    transforms?: PersistConfig<State>['transforms']
   ): Reducer<State> {
     // With a timeout, a slow read would be overwritten by the initial state.
     const config = {
       key,
       storage,
       whitelist,
+      transforms,
       version: STORAGE_VERSION,
       timeout: 0,
     };
@@ -64,7 +67,8 @@ export function createRootReducer(storage: KeyValueStorage) {
     guidance: persistSlice(
       'guidance',
       clearOnSignOut(guidanceReducer),
-      STORED_GUIDANCE_FIELDS
+      STORED_GUIDANCE_FIELDS,
+      [omitSosGuidance]
     ),
     links: persistSlice('links', clearOnSignOut(linksReducer)),
     location: clearOnSignOut(locationReducer),

@@ -45,7 +45,6 @@ export function CircleTitleBar({ circle }: CircleTitleBarProps): ReactElement {
         style={styles.shrinkable}
       >
         <FloatingCard style={styles.card}>
-          {' '}
           {title}
           <Icon glyph={ChevronDown} color="outline" size={sizes.smallIcon} />
         </FloatingCard>

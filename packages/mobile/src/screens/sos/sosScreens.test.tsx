@@ -2,7 +2,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { buildCircle, buildCircleMember } from '../../../dev/factories/circles';
-import { buildReceivedSos, buildSentSos } from '../../../dev/factories/sos';
+import {
+  buildReceivedSos,
+  buildSentSos,
+  SOS_CHANGED_EVENT,
+} from '../../../dev/factories/sos';
 import { buildTimestamp } from '../../../dev/factories/timestamps';
 import { OTHER_USER } from '../../../dev/factories/users';
 import { acceptSosRequests } from '../../../dev/testing/acceptSosRequests';
@@ -138,6 +142,36 @@ describe('SosScreen', () => {
     expect(
       screen.getByRole('button', { name: 'Send a new SOS' })
     ).toBeVisible();
+  });
+
+  test('ends an SOS after an offline restart', async () => {
+    const app = await renderSosScreen({
+      responses: { listSosEvents: [buildSentSos()] },
+    });
+    await app.restartApp({ isOnline: false });
+
+    await pressControl(app, 'I’m safe');
+    await pressControl(app, 'End SOS');
+    await app.setOnline(true);
+    await app.advanceTime(5 * SECOND_MS);
+
+    expect(app.http.listRequests('endSos')).toMatchObject([
+      { path: '/sos/sos-1/end', body: { state: 'resolved' } },
+    ]);
+  });
+
+  test('does not restore an SOS that a parent has ended', async () => {
+    const app = await renderSosScreen({
+      responses: { listSosEvents: [buildSentSos()] },
+    });
+    app.http.seedResponses({
+      listSosEvents: [buildSentSos({ state: 'resolved' })],
+    });
+    await app.sendEvents(SOS_CHANGED_EVENT);
+
+    await app.restartApp({ isOnline: false });
+
+    expect(screen.getByRole('button', { name: 'Send SOS' })).toBeVisible();
   });
 
   test('says that an end made offline has not reached the family', async () => {

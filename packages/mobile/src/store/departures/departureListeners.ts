@@ -13,6 +13,7 @@ import {
 import type { ListenerContext } from '../listenerContext';
 import { selectOutingsQuery } from '../outings/outingSelectors';
 import { selectIsGranted } from '../permissions/permissionsSlice';
+import { selectIsSessionActive } from '../session/sessionSelectors';
 import type { RootState } from '../types';
 import {
   buildDepartureRequest,
@@ -28,6 +29,7 @@ const MAX_REMINDER_COUNT = 20;
 
 function selectCanCompute(state: RootState): boolean {
   return (
+    selectIsSessionActive(state) &&
     selectIsForeground(state) &&
     !selectIsOffline(state) &&
     selectIsGranted(state, 'location')

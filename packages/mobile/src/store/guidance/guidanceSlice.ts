@@ -1,6 +1,7 @@
 // The trip under guidance, its route and the progress along it.
 
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createTransform } from 'redux-persist';
 import type { GeoPoint } from '../../helpers/geo';
 import type {
   Directions,
@@ -73,6 +74,14 @@ const initialState: GuidanceState = {
   isPlanning: false,
   planningError: undefined,
 };
+
+/** The destination of such a trip is another user's position, which is never stored. */
+export const omitSosGuidance = createTransform<unknown, unknown, GuidanceState>(
+  (value, field, { trip }) =>
+    trip?.source.type === 'sos' ? initialState[field] : value,
+  null,
+  { whitelist: STORED_GUIDANCE_FIELDS }
+);
 
 const guidanceSlice = createSlice({
   name: 'guidance',

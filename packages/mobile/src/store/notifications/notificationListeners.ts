@@ -52,14 +52,13 @@ export function startNotificationListeners(context: ListenerContext): void {
     url,
     action,
   }: NotificationPress): Promise<void> {
-    const createThunk = action && NOTIFICATION_ACTIONS[action.name];
-    if (!action || !createThunk) {
+    if (!action) {
       dispatch(linkReceived(url));
       return;
     }
     await sessionRestoration;
     try {
-      await dispatch(createThunk(action.resourceId));
+      await dispatch(NOTIFICATION_ACTIONS[action.name](action.resourceId));
     } catch {
       const t = selectTranslator(getState());
       await localNotifications.displayNotification({

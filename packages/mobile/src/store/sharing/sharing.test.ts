@@ -1,14 +1,18 @@
 import { DEFAULT_POINT } from '../../../dev/factories/locations';
 import {
+  buildOuting,
+  buildSharingParticipant,
+} from '../../../dev/factories/outings';
+import {
   buildOwnShare,
   buildOwnTripShare,
   buildVisibleShare,
 } from '../../../dev/factories/shares';
 import { buildTimestamp } from '../../../dev/factories/timestamps';
 import { startApp } from '../../../dev/testing/startApp';
+import { MINUTE_MS } from '../../config/time';
+import { selectOuting } from '../outings/outingSelectors';
 import { shareStopped } from './sharingSlice';
-
-const MINUTE_MS = 60_000;
 
 function startSharingApp(device = {}) {
   return startApp({
@@ -35,6 +39,24 @@ describe('Stop sharing', () => {
     await stopShare(app);
 
     expect(app.device.geolocation.isWatching).toBe(false);
+  });
+
+  test("ends the sharing on the user's own row while offline", async () => {
+    const app = await startApp({
+      responses: {
+        listOutings: [
+          buildOuting({ participants: [buildSharingParticipant()] }),
+        ],
+        listOwnShares: [buildOwnTripShare()],
+      },
+    });
+    await app.setOnline(false);
+
+    await stopShare(app);
+
+    expect(
+      selectOuting(app.store.getState(), 'outing-1').participants
+    ).toMatchObject([{ sharingStatus: 'ended' }]);
   });
 
   test('is sent after an offline restart, and no fix is', async () => {
@@ -71,6 +93,25 @@ describe('a 15-minute share', () => {
 
     expect(app.device.geolocation.isWatching).toBe(false);
   });
+
+  test.each([10, -10])(
+    "ends by the server's clock when the clocks differ by %i minutes",
+    async offsetMinutes => {
+      const share = buildOwnTripShare({
+        endsAt: buildTimestamp(offsetMinutes + 15),
+      });
+      const app = await startApp({ responses: { listOwnShares: [share] } });
+      app.socket.clockOffsetMs = offsetMinutes * MINUTE_MS;
+      await app.restartApp();
+      await app.restartApp({ isOnline: false });
+
+      await app.advanceTime(15 * MINUTE_MS - 1);
+      expect(app.device.geolocation.isWatching).toBe(true);
+
+      await app.advanceTime(1);
+      expect(app.device.geolocation.isWatching).toBe(false);
+    }
+  );
 
   test("leaves no position on a viewer's offline phone", async () => {
     const app = await startApp({

@@ -7,7 +7,8 @@ import {
 import { selectIsForeground } from '../connection/connectionSlice';
 import type { RootState } from '../types';
 
-const selectOwnSharesQuery = generatedApi.endpoints.listOwnShares.select();
+export const selectOwnSharesQuery =
+  generatedApi.endpoints.listOwnShares.select();
 
 export const selectOpenShares = createSelector(
   [

@@ -1,24 +1,12 @@
-// Keeps the SOS list current, opens a received SOS, and removes its notification once it is answered.
+// Opens a received SOS, and removes its notification once it is answered.
 import { buildLink } from '../../config/links';
-import {
-  isAwaitingAcknowledgement,
-  isSosShareOpen,
-} from '../../helpers/sos/sosEvents';
-import type {
-  PositionResponse,
-  SosResponse,
-} from '../../services/api/generatedApi';
+import { isAwaitingAcknowledgement } from '../../helpers/sos/sosEvents';
+import type { SosResponse } from '../../services/api/generatedApi';
 import { linkReceived } from '../links/linksSlice';
 import type { ListenerContext } from '../listenerContext';
-import { refetchQueries } from '../queries/queryListeners';
 import { selectUserId } from '../session/sessionSelectors';
 import { buildSosNotificationId } from './describeSosNotification';
-import {
-  selectActiveSosEvents,
-  selectIsSosCountingDown,
-  selectSosEvents,
-} from './sosSelectors';
-import { updateCachedSos } from './sosThunks';
+import { selectIsSosCountingDown, selectSosEvents } from './sosSelectors';
 
 export function startSosAlertListeners(context: ListenerContext): void {
   const { device, dispatch, getState } = context;
@@ -49,26 +37,5 @@ export function startSosAlertListeners(context: ListenerContext): void {
     );
   }
 
-  function attachPosition({
-    userId,
-    lat,
-    lng,
-    accuracyM,
-    at,
-  }: PositionResponse): void {
-    for (const sos of selectActiveSosEvents(getState())) {
-      if (sos.userId === userId && isSosShareOpen(sos, Date.parse(at))) {
-        dispatch(
-          updateCachedSos(sos.id, cachedSos =>
-            Object.assign(cachedSos, { lat, lng, accuracyM, locatedAt: at })
-          )
-        );
-      }
-    }
-  }
-
   context.watchState(selectSosEvents, handleSosEvents);
-  context.onServerEvent('sos', () => dispatch(refetchQueries(['sos'])));
-  context.onServerEvent('ack', () => dispatch(refetchQueries(['sos'])));
-  context.onServerEvent('position', ({ position }) => attachPosition(position));
 }

@@ -15,10 +15,16 @@ export function selectSosEvents(state: RootState): SosResponse[] | undefined {
   return selectSosQuery(state).data;
 }
 
+/** Until the list has loaded, only the user's own SOS is known. */
+const selectKnownSosEvents = createSelector(
+  [selectSosEvents, (state: RootState) => state.sos.activeSos],
+  (sosEvents, activeSos) => sosEvents ?? (activeSos ? [activeSos] : [])
+);
+
 /** An SOS that the user has ended counts as ended before the server knows. */
 export const selectActiveSosEvents = createSelector(
-  [selectSosEvents, (state: RootState) => state.sos.unsentEnds],
-  (sosEvents = [], unsentEnds) =>
+  [selectKnownSosEvents, (state: RootState) => state.sos.unsentEnds],
+  (sosEvents, unsentEnds) =>
     sosEvents.filter(
       sos =>
         sos.state === 'active' &&

@@ -1,8 +1,12 @@
-// The SOS requests that the server has not confirmed. They are stored, so that they survive a restart.
+// The user's own SOS: the requests that the server has not confirmed, and the active one.
+// They are stored, so that they survive a restart.
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { v4 as generateUuid } from 'uuid';
 import type { ApiError } from '../../services/api/apiError';
-import type { SosEndRequest } from '../../services/api/generatedApi';
+import type {
+  SosEndRequest,
+  SosResponse,
+} from '../../services/api/generatedApi';
 
 export interface UnsentSos {
   id: string;
@@ -19,11 +23,17 @@ export interface UnsentSosEnd extends SosEndRequest {
 interface SosState {
   unsentSos: UnsentSos | null;
   unsentEnds: UnsentSosEnd[];
+  /** The offline copy, without its location. */
+  activeSos: SosResponse | null;
 }
 
 export const SOS_COUNTDOWN_SECONDS = 5;
 
-const initialState: SosState = { unsentSos: null, unsentEnds: [] };
+const initialState: SosState = {
+  unsentSos: null,
+  unsentEnds: [],
+  activeSos: null,
+};
 
 const sosSlice = createSlice({
   name: 'sos',
@@ -80,6 +90,12 @@ const sosSlice = createSlice({
       state.unsentEnds = state.unsentEnds.filter(
         ({ sosId }) => sosId !== payload
       );
+      if (state.activeSos?.id === payload) {
+        state.activeSos = null;
+      }
+    },
+    activeSosChanged(state, { payload }: PayloadAction<SosResponse | null>) {
+      state.activeSos = payload && { ...payload, lat: null, lng: null };
     },
   },
 });
@@ -93,4 +109,5 @@ export const {
   unsentSosCancelled,
   sosEndQueued,
   sosEndSent,
+  activeSosChanged,
 } = sosSlice.actions;
