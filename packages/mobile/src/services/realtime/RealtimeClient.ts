@@ -6,7 +6,7 @@ import type { Socket, SocketFactory, Unsubscribe } from '../device/types';
 export type DisconnectReason = 'lost' | 'unauthenticated';
 
 const UNAUTHENTICATED_CLOSE_CODE = 4401;
-const HEARTBEAT_INTERVAL_MS = 25_000;
+export const HEARTBEAT_INTERVAL_MS = 25_000;
 const RESPONSE_TIMEOUT_MS = 10_000;
 const MIN_RECONNECT_DELAY_MS = 1000;
 const MAX_RECONNECT_DELAY_MS = 30_000;
