@@ -1,4 +1,4 @@
-import { DeviceEventEmitter, NativeModules } from 'react-native';
+import { AppState, DeviceEventEmitter, NativeModules } from 'react-native';
 import { geolocation } from './geolocation';
 
 const { RNFusedLocation } = NativeModules;
@@ -103,5 +103,37 @@ describe('readDevicePosition', () => {
     );
 
     expect(await geolocation.readDevicePosition()).toBeNull();
+  });
+});
+
+describe("Android's dialog that turns location on", () => {
+  function isDialogAllowedForNewWatcher() {
+    const stopWatching = geolocation.watchLocation(jest.fn(), jest.fn());
+    stopWatching();
+    const [options] = RNFusedLocation.startObserving.mock.lastCall;
+    return options.showLocationDialog ?? true;
+  }
+
+  beforeAll(() => jest.useFakeTimers());
+
+  beforeEach(() => {
+    AppState.currentState = 'active';
+    jest.advanceTimersByTime(120_000);
+  });
+
+  test('is allowed when a trip starts', () => {
+    expect(isDialogAllowedForNewWatcher()).toBe(true);
+  });
+
+  test('is not repeated when the watcher that it paused resumes', () => {
+    isDialogAllowedForNewWatcher();
+
+    expect(isDialogAllowedForNewWatcher()).toBe(false);
+  });
+
+  test('is not allowed in the background', () => {
+    AppState.currentState = 'background';
+
+    expect(isDialogAllowedForNewWatcher()).toBe(false);
   });
 });

@@ -7,11 +7,13 @@ import GeolocationService, {
   type GeoWatchOptions,
 } from 'react-native-geolocation-service';
 import type { LocationFix } from '../../helpers/geo';
+import { appLifecycle } from './appLifecycle';
 import type { Geolocation } from './types';
 
 const FIX_INTERVAL_MS = 1000;
 const SINGLE_FIX_TIMEOUT_MS = 10_000;
 const MAX_CACHED_FIX_AGE_MS = 10_000;
+const DIALOG_COOLDOWN_MS = 60_000;
 
 const WATCH_OPTIONS: GeoWatchOptions = {
   enableHighAccuracy: true,
@@ -49,6 +51,17 @@ function convertToFix({ coords, timestamp }: GeoPosition): LocationFix | null {
   };
 }
 
+let lastWatchEndTimeMs = 0;
+
+// Android's dialog that turns location on puts the app in the background. That can
+// pause sharing, so a refusal would restart the watcher and show the dialog again.
+function canShowLocationDialog(): boolean {
+  return (
+    appLifecycle.isForeground() &&
+    Date.now() - lastWatchEndTimeMs > DIALOG_COOLDOWN_MS
+  );
+}
+
 export const geolocation: Geolocation = {
   watchLocation(onFix, onFailure) {
     const watchId = GeolocationService.watchPosition(
@@ -64,9 +77,12 @@ export const geolocation: Geolocation = {
             ? 'permissionDenied'
             : 'unavailable'
         ),
-      WATCH_OPTIONS
+      { ...WATCH_OPTIONS, showLocationDialog: canShowLocationDialog() }
     );
-    return () => GeolocationService.clearWatch(watchId);
+    return () => {
+      lastWatchEndTimeMs = Date.now();
+      GeolocationService.clearWatch(watchId);
+    };
   },
 
   readDevicePosition: () =>
