@@ -27,6 +27,7 @@ from dev.settings import (
 )
 from sawa.database.engine import create_database_engine, open_transaction
 from sawa.database.migrations import migrate_database
+from sawa.jobs.celery_app import declare_queues
 from sawa.region.commands import exit_on_error, interrupt_on_signals
 
 MONITOR_INTERVAL_SECONDS = 0.5
@@ -34,6 +35,7 @@ MONITOR_INTERVAL_SECONDS = 0.5
 
 def prepare_database(settings: DevelopmentSettings) -> None:
     migrate_database(settings.database_url)
+    declare_queues(settings)
     ensure_sample_region(settings)
     engine = create_database_engine(settings.database_url)
     with open_transaction(engine) as session:

@@ -12,6 +12,7 @@ from dev.settings import export_settings
 from dev.temporary_settings import create_temporary_settings
 from sawa.config.settings import Settings
 from sawa.database.engine import create_database_engine
+from sawa.jobs.celery_app import declare_queues
 from sawa.region.valhalla_config import LOOPBACK_HOST
 
 type ProcessName = Literal["api", "routing", "worker"]
@@ -63,5 +64,6 @@ def create_production_stack() -> Iterator[ProductionStack]:
     """Yield a stack with its own database and the sample town. No process runs yet."""
     with create_temporary_settings() as settings, ExitStack() as exit_stack:
         stack = ProductionStack(settings, exit_stack)
+        declare_queues(settings)
         install_sample_town(stack.engine, settings)
         yield stack

@@ -9,6 +9,8 @@ from sawa.adapters.http_server import run_http_server
 from sawa.application import build_api
 from sawa.config.logs import configure_logging
 from sawa.config.settings import Settings
+from sawa.database.migrations import migrate_database
+from sawa.jobs.celery_app import declare_queues
 from sawa.openapi import build_openapi_document
 from sawa.region.commands import exit_on_error, region_cli
 from sawa.region.valhalla_config import LOOPBACK_HOST
@@ -20,6 +22,15 @@ cli.add_typer(region_cli)
 @cli.callback()
 def describe_cli() -> None:
     """Administer a Sawa server."""
+
+
+@cli.command()
+def prepare_database() -> None:
+    """Apply the migrations and create the job queues."""
+    with exit_on_error():
+        settings = Settings()
+        migrate_database(settings.database_url)
+        declare_queues(settings)
 
 
 @cli.command()

@@ -6,6 +6,7 @@ from uuid import UUID
 from celery import Celery
 
 from sawa.adapters.job_queue import create_celery_client
+from sawa.config.settings import Settings
 from sawa.jobs.definition import Job
 from sawa.jobs.schedule import JOBS
 from sawa.runtime import Runtime
@@ -34,6 +35,14 @@ def register_job(celery: Celery, runtime: Runtime, job: Job) -> None:
             queue=job.queue,
             expires=interval_seconds * EXPIRY_INTERVAL_COUNT,
         )
+
+
+def declare_queues(settings: Settings) -> None:
+    """Create the broker's tables and queues, which starting processes would race to create."""
+    celery = create_celery_client(settings)
+    with celery.connection_for_write() as connection:
+        for queue_name in {job.queue for job in JOBS}:
+            celery.amqp.queues[queue_name].bind(connection.default_channel).declare()
 
 
 def create_celery_app(runtime: Runtime) -> Celery:
