@@ -132,7 +132,7 @@ test('Notifications denied: the Family tab warns that an SOS will not ring', asy
     launchUrl: 'sawa://family',
   });
 
-  await expect(locateText(phone, 'won’t ring on this phone')).toBeVisible();
+  await expect(locateText(phone, 'won’t ring on this phone')).toBeInViewport();
 });
 
 test('Microphone denied: the voice button is hidden', async ({

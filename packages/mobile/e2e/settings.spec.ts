@@ -15,6 +15,7 @@ async function confirmDeletion(page: Page) {
   await page.getByLabel('Type DELETE to confirm').fill('delete');
   await pressButtons(page, 'Delete my account');
   await expect(page.getByText('Your account is deleted')).toBeVisible();
+  await expect(page.getByText('This phone was signed out')).toBeHidden();
 }
 
 test('Account deletion', async ({ server, openPhone }) => {
@@ -83,7 +84,7 @@ test('Arabic layout', async ({ server, openPhone }) => {
   expect(firstTab.x).toBeGreaterThan(lastTab.x);
 });
 
-test('A phone that is signed out from Devices returns to Welcome', async ({
+test('A phone that is signed out from Devices says so', async ({
   server,
   openPhone,
 }) => {
@@ -93,5 +94,7 @@ test('A phone that is signed out from Devices returns to Welcome', async ({
 
   await pressButtons(page, 'Settings', 'Devices', 'Last used', 'Sign it out');
 
-  await expect(lostPhone.page.getByText('Get there together')).toBeVisible();
+  await expect(
+    lostPhone.page.getByText('This phone was signed out')
+  ).toBeVisible();
 });

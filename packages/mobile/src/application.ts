@@ -39,7 +39,7 @@ export function createApplication({
     httpClient: createHttpClient({
       apiUrl,
       getToken: () => store.getState().session.token,
-      onUnauthenticated: () => store.dispatch(signedOut()),
+      onUnauthenticated: () => store.dispatch(signedOut({ isRevoked: true })),
     }),
   };
   const store: AppStore = createStore(services);

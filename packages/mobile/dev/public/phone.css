@@ -26,6 +26,16 @@ textarea {
   field-sizing: content;
 }
 
+/* A phone mirrors the alignment of a Text, though not of an input. */
+html[dir='rtl'] [style*='text-align: left']:not(input, textarea) {
+  text-align: right !important;
+}
+
+/* A phone keeps a switch's thumbColor while it is on. */
+div:has(+ input[role='switch']:checked) {
+  background-color: white !important;
+}
+
 .map,
 .map.maplibregl-map {
   position: absolute;

@@ -1,7 +1,8 @@
-import { isolateLeftToRightText } from '../helpers/formatting/bidirectionalText';
+import {
+  getTextDirection,
+  isolateLeftToRightText,
+} from '../helpers/formatting/bidirectionalText';
 import { i18n } from '.';
-
-const ISOLATED_TEXT = /[\u2066\u2068](.*?)\u2069/g;
 
 describe('in Arabic', () => {
   beforeAll(async () => {
@@ -25,8 +26,7 @@ describe('in Arabic', () => {
   test('a sentence that starts with a Latin name runs right to left', () => {
     const sentence = i18n.t('notifications.trip_started', { name: 'Sam' });
 
-    // A paragraph takes the direction of its first letter outside any isolate.
-    expect(sentence.replace(ISOLATED_TEXT, '')).toMatch(/^\P{L}*\p{sc=Arab}/u);
+    expect(getTextDirection(sentence)).toBe('rtl');
   });
 
   test('a Latin name and a phone number each keep their own order', () => {

@@ -77,7 +77,6 @@ export function MessageComposer({
           icon={SendHorizontal}
           label={t('chat.send')}
           variant="filled"
-          isMirrored
           isDisabled={length === 0 || isTooLong}
           onPress={handleSend}
         />

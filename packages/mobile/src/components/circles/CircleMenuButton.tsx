@@ -1,10 +1,10 @@
 // An adult's menu for a circle: test its SOS, rename and leave.
 
 import { useNavigation } from '@react-navigation/native';
-import BellRing from 'lucide-react-native/icons/bell-ring';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Siren from 'lucide-react-native/icons/siren';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -38,7 +38,7 @@ export function CircleMenuButton({
   const actions: (SheetAction | false)[] = [
     !isOnlyMember && {
       label: t('sos.check.title'),
-      icon: BellRing,
+      icon: Siren,
       onPress: () => navigation.navigate('SosDeliveryCheck'),
     },
     findMemberRole(circle, userId) === 'parent' && {

@@ -10,7 +10,6 @@ import { useAppSelector } from '../../store/hooks';
 import { selectVisibleShares } from '../../store/positions/positionSelectors';
 import { MapSheetLayout } from '../map/MapSheetLayout';
 import { OwnPositionMarker } from '../map/OwnPositionMarker';
-import { PermissionNotice } from '../permissions/PermissionNotice';
 import { ShareMarker } from '../sharing/ShareMarker';
 import { CircleShortcuts } from './CircleShortcuts';
 import { CircleSuggestion } from './CircleSuggestion';
@@ -47,7 +46,6 @@ export function CircleView({ circle }: CircleViewProps): ReactElement {
       <CircleShortcuts circle={circle} />
       <CircleSuggestion />
       <MemberList circle={circle} shares={shares} />
-      <PermissionNotice name="notifications" />
     </MapSheetLayout>
   );
 }

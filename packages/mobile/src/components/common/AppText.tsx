@@ -1,7 +1,8 @@
-// Text in one of the app's type styles, aligned to the start of the layout.
+// Text in one of the app's type styles. It aligns to the start of the layout, and reads in its own direction.
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { usePalette } from '../../context/AppearanceContext';
+import { getTextDirection } from '../../helpers/formatting/bidirectionalText';
 import { useIsRightToLeft } from '../../hooks/common/useLocale';
 import type { ColorName } from '../../theme/palettes';
 import { typography, type TextVariant } from '../../theme/tokens';
@@ -22,14 +23,19 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const palette = usePalette();
-  const writingDirection = useIsRightToLeft() ? 'rtl' : 'ltr';
+  const { children } = textProps;
+  const writingDirection = getTextDirection(
+    typeof children === 'string' ? children : '',
+    useIsRightToLeft() ? 'rtl' : 'ltr'
+  );
+  // In a right-to-left layout, both platforms draw `left` on the right.
+  const textAlign = isCentered ? 'center' : 'left';
   return (
     <Text
       {...textProps}
       style={[
         typography[variant],
-        { color: palette[color], writingDirection },
-        isCentered && { textAlign: 'center' },
+        { color: palette[color], textAlign, writingDirection },
         style,
       ]}
     />

@@ -19,7 +19,6 @@ interface IconButtonProps {
   label: string;
   variant?: IconButtonVariant;
   size?: number;
-  isMirrored?: boolean;
   isDisabled?: boolean;
   onPress(): void;
 }
@@ -39,7 +38,6 @@ export function IconButton({
   label,
   variant = 'plain',
   size = sizes.touchTarget,
-  isMirrored,
   isDisabled = false,
   onPress,
 }: IconButtonProps): ReactElement {
@@ -58,12 +56,7 @@ export function IconButton({
         isDisabled && styles.disabled,
       ]}
     >
-      <Icon
-        glyph={icon}
-        color={colors.icon}
-        size={size / 2}
-        isMirrored={isMirrored}
-      />
+      <Icon glyph={icon} color={colors.icon} size={size / 2} />
     </Touchable>
   );
 }

@@ -27,12 +27,7 @@ export function ListRow({
   isDestructive = false,
   onPress,
   trailing = onPress && (
-    <Icon
-      glyph={ChevronRight}
-      color="outline"
-      size={sizes.smallIcon}
-      isMirrored
-    />
+    <Icon glyph={ChevronRight} color="outline" size={sizes.smallIcon} />
   ),
   ...accessibilityProps
 }: ListRowProps): ReactElement {

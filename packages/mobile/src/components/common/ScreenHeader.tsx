@@ -32,7 +32,6 @@ export function ScreenHeader({
         <IconButton
           icon={ChevronLeft}
           label={t('common.back')}
-          isMirrored
           onPress={onBack}
         />
       )}

@@ -1,4 +1,4 @@
-// Text that a user wrote. It wraps and truncates in its own direction, whatever the app's language.
+// Text that a user wrote. Its lines align to its own direction, whatever the app's language.
 
 import type { ComponentProps, ReactElement } from 'react';
 
@@ -12,14 +12,11 @@ interface UserTextProps extends ComponentProps<typeof AppText> {
 export function UserText({ style, ...textProps }: UserTextProps): ReactElement {
   const direction = getTextDirection(textProps.children);
 
-  // Android aligns by `direction`, and iOS by `writingDirection`.
+  // Android aligns `auto` by `direction`, and iOS by AppText's `writingDirection`.
   return (
     <AppText
       {...textProps}
-      style={[
-        { direction, writingDirection: direction, maxWidth: '100%' },
-        style,
-      ]}
+      style={[{ direction, textAlign: 'auto', maxWidth: '100%' }, style]}
     />
   );
 }

@@ -5,11 +5,23 @@ import { pressControl } from '../../../dev/testing/pressControl';
 import { renderView } from '../../../dev/testing/renderView';
 import { selectIsOffline } from '../../store/connection/connectionSlice';
 import { useAppSelector } from '../../store/hooks';
+import { AppText } from './AppText';
 import { Button } from './Button';
 import { ButtonPair } from './ButtonPair';
 import { ModalSheet } from './ModalSheet';
 
 afterEach(() => jest.restoreAllMocks());
+
+describe('AppText in Arabic', () => {
+  test.each([
+    ['Sam B.', 'ltr'],
+    ['10:19 – 10:41', 'rtl'],
+  ])('reads "%s" as %s', async (text, writingDirection) => {
+    await renderView(<AppText>{text}</AppText>, { locale: 'ar' });
+
+    expect(screen.getByText(text)).toHaveStyle({ writingDirection });
+  });
+});
 
 describe('ModalSheet', () => {
   function RerenderingSheet({ onClose }: { onClose(): void }) {

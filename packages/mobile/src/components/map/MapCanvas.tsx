@@ -10,7 +10,7 @@ import {
 } from '../../context/AppearanceContext';
 import { useDevice } from '../../context/DeviceContext';
 import type { MapViewProps } from '../../services/device/mapTypes';
-import { spacing } from '../../theme/tokens';
+import { sizes, spacing } from '../../theme/tokens';
 import { Notice } from '../common/Notice';
 
 export type MapCanvasProps = Omit<
@@ -67,5 +67,10 @@ export function MapCanvas({
 
 const createStyles = defineStyles(palette => ({
   background: { backgroundColor: palette.field },
-  markerList: { gap: spacing.sm, padding: spacing.lg },
+  markerList: {
+    gap: spacing.sm,
+    padding: spacing.lg,
+    // The last row scrolls clear of the floating buttons.
+    paddingBottom: sizes.drivingTouchTarget + spacing.xl,
+  },
 }));

@@ -29,7 +29,6 @@ export function MapTitleBar({
         icon={ChevronLeft}
         label={t('common.back')}
         variant="floating"
-        isMirrored
         onPress={onBack}
       />
       <View style={styles.card}>

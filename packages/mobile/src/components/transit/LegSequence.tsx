@@ -38,12 +38,7 @@ export function LegSequence({ legs }: LegSequenceProps): ReactElement {
       {legs.map((leg, legIndex) => (
         <Fragment key={legIndex}>
           {legIndex > 0 && (
-            <Icon
-              glyph={ChevronRight}
-              color="outline"
-              size={SEPARATOR_SIZE}
-              isMirrored
-            />
+            <Icon glyph={ChevronRight} color="outline" size={SEPARATOR_SIZE} />
           )}
           {leg.kind === 'ride' ? (
             <View style={[styles.leg, styles.ride]}>

@@ -3,6 +3,7 @@
 const LEFT_TO_RIGHT_ISOLATE = '\u2066';
 const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
+const ISOLATED_TEXT = /[\u2066-\u2068][^\u2069]*\u2069/g;
 const LETTER = /\p{Letter}/u;
 const RIGHT_TO_LEFT_CHARACTER = /[\u0590-\u08ff]/;
 
@@ -28,8 +29,14 @@ export function removeIsolates(text: string): string {
   return text.replace(/[\u2066-\u2069]/g, '');
 }
 
-/** The direction of the first letter, whatever the app's language. */
-export function getTextDirection(text: string): 'ltr' | 'rtl' {
-  const [firstLetter = ''] = LETTER.exec(text) ?? [];
+/** The direction of the first letter outside any isolate, as Unicode defines a paragraph's. */
+export function getTextDirection(
+  text: string,
+  defaultDirection: 'ltr' | 'rtl' = 'ltr'
+): 'ltr' | 'rtl' {
+  const [firstLetter] = LETTER.exec(text.replace(ISOLATED_TEXT, '')) ?? [];
+  if (firstLetter === undefined) {
+    return defaultDirection;
+  }
   return hasRightToLeftText(firstLetter) ? 'rtl' : 'ltr';
 }

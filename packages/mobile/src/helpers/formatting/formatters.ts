@@ -61,6 +61,8 @@ export function createFormatters({
   uses24HourClock,
 }: FormatterOptions): Formatters {
   const dateOptions = { locale: DATE_LOCALES[locale] };
+  // Arabic does not abbreviate weekdays.
+  const weekday = locale === 'ar' ? 'EEEE' : 'EEE';
 
   function formatClockTime(time: Time): string {
     const is24Hour = uses24HourClock || locale === 'fr';
@@ -71,7 +73,7 @@ export function createFormatters({
     const dayName = RELATIVE_DAYS[differenceInCalendarDays(time, nowMs) + 1];
     return dayName
       ? t(`formats.${dayName}`)
-      : format(time, 'EEE d MMM', dateOptions);
+      : format(time, `${weekday} d MMM`, dateOptions);
   }
 
   function formatDayAndTime(time: Time, nowMs: number): string {
@@ -84,7 +86,7 @@ export function createFormatters({
   function formatNearTime(time: Time, nowMs: number): string {
     return differenceInCalendarDays(time, nowMs) === 0
       ? formatClockTime(time)
-      : `${format(time, 'EEE', dateOptions)} ${formatClockTime(time)}`;
+      : `${format(time, weekday, dateOptions)} ${formatClockTime(time)}`;
   }
 
   function formatTravelTime(seconds: number): string {

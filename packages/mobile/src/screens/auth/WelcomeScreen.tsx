@@ -5,16 +5,19 @@ import { StyleSheet, View } from 'react-native';
 import { LOGO_SIZE } from '../../components/auth/LaunchView';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
+import { Notice } from '../../components/common/Notice';
 import { SawaLogo } from '../../components/common/SawaLogo';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { LanguagePills } from '../../components/settings/LanguagePills';
 import type { ScreenProps } from '../../navigation/routeParams';
+import { useAppSelector } from '../../store/hooks';
 import { spacing } from '../../theme/tokens';
 
 export function WelcomeScreen({
   navigation,
 }: ScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation();
+  const isRevoked = useAppSelector(state => state.session.isRevoked);
   return (
     <ScreenLayout
       footer={
@@ -31,6 +34,7 @@ export function WelcomeScreen({
         </>
       }
     >
+      {isRevoked && <Notice message={t('auth.sessionRevoked')} />}
       <View style={styles.introduction}>
         <SawaLogo size={LOGO_SIZE} />
         <AppText role="heading" variant="brand">

@@ -41,7 +41,11 @@ export function startConnectionListeners(context: ListenerContext): void {
   });
   addCleanup(
     realtime.watchDisconnections(reason =>
-      dispatch(reason === 'lost' ? socketStatusChanged('lost') : signedOut())
+      dispatch(
+        reason === 'lost'
+          ? socketStatusChanged('lost')
+          : signedOut({ isRevoked: true })
+      )
     )
   );
 

@@ -10,6 +10,8 @@ interface SessionState {
   keychainStatus: 'unread' | 'failed' | 'read';
   token: string | null;
   profile: ProfileResponse | null;
+  /** Whether the server, rather than the user, ended the last session. */
+  isRevoked?: boolean;
 }
 
 const initialState: SessionState = {
@@ -35,7 +37,14 @@ const sessionSlice = createSlice({
       keychainStatus: 'read' as const,
       ...action.payload,
     }),
-    signedOut: () => ({ ...initialState, keychainStatus: 'read' as const }),
+    signedOut: (
+      _state,
+      action: PayloadAction<{ isRevoked: true } | undefined>
+    ) => ({
+      ...initialState,
+      ...action.payload,
+      keychainStatus: 'read' as const,
+    }),
   },
   extraReducers: builder => {
     builder.addMatcher(
