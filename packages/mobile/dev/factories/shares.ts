@@ -1,6 +1,7 @@
 // API responses that describe location shares and positions.
 
 import type {
+  EndedShareResponse,
   OwnShareResponse,
   OwnTripSummary,
   PositionResponse,
@@ -56,6 +57,18 @@ export function buildVisibleShare(
     transitLine: null,
     transitStopsRemaining: null,
     position: buildPosition(),
+    ...overrides,
+  };
+}
+
+export function buildEndedShare(
+  overrides: Partial<EndedShareResponse> = {}
+): EndedShareResponse {
+  return {
+    user: OTHER_USER,
+    outingId: buildOuting().id,
+    stoppedAt: buildTimestamp(),
+    hasArrived: false,
     ...overrides,
   };
 }

@@ -22,6 +22,7 @@ export class FakeLocalNotifications implements LocalNotifications {
   readonly tray: ObservableValue<LocalNotification[]>;
   /** Every notification displayed, including replaced and cancelled ones. */
   readonly history: LocalNotification[] = [];
+  areExactAlarmsAllowed = true;
   isQuietModeBypassAllowed = true;
   quietModeSettingsOpenCount = 0;
   private pressListener: PressListener | null = null;
@@ -78,6 +79,15 @@ export class FakeLocalNotifications implements LocalNotifications {
     return () => {
       this.pressListener = null;
     };
+  }
+
+  async canUseExactAlarms(): Promise<boolean> {
+    return this.areExactAlarmsAllowed;
+  }
+
+  /** Acts as a user who allows them. */
+  async openExactAlarmSettings(): Promise<void> {
+    this.areExactAlarmsAllowed = true;
   }
 
   async canBypassQuietMode(): Promise<boolean> {

@@ -23,6 +23,7 @@ import { startPreferenceListeners } from './preferences/preferenceListeners';
 import { startQueryListeners } from './queries/queryListeners';
 import { startSessionListeners } from './session/sessionListeners';
 import { startSettingsListeners } from './settings/settingsListeners';
+import { startAudienceListeners } from './sharing/audienceListeners';
 import { startFixUploadListeners } from './sharing/fixUploadListeners';
 import { startShareExpiryListeners } from './sharing/shareExpiryListeners';
 import { startSharingListeners } from './sharing/sharingListeners';
@@ -38,6 +39,7 @@ import type { AppStore, StoreServices } from './types';
 import { startVoiceListeners } from './voice/voiceListeners';
 
 const LISTENER_MODULES = [
+  startAudienceListeners,
   startBackgroundListeners,
   startBreadcrumbListeners,
   startChatCacheListeners,

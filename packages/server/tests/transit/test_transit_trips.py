@@ -1,15 +1,16 @@
 """A rider's progress, and who learns of it."""
 
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import pytest
 
 from sawa.jobs.estimates import refresh_estimates
 from sawa.models.transit_trips import TransitTrip
+from sawa.services.estimates import Estimate, record_estimates
 from sawa.services.transit.trips import delete_finished_transit_trips
 from tests.factories.feeds import build_feed_files, read_timetable, search_itineraries
 from tests.factories.users import create_device_session
-from tests.phones import get_refusal
+from tests.phones import DESTINATION, get_refusal
 from tests.rows import count_rows, run_periodic_service
 from tests.sockets import drain_events, open_socket
 
@@ -65,6 +66,18 @@ def test_estimate_is_not_routed_from_moving_vehicle(runtime, rider, user, outing
     rider.send_fix().raise_for_status()
 
     refresh_estimates(runtime)
+
+    assert rider.get_participant(outing_id, user)["etaSeconds"] == 840
+
+
+def test_delayed_job_does_not_erase_reported_estimate(
+    session, clock, rider, user, outing_id, share_id, trip_id
+):
+    job_estimate = Estimate(UUID(share_id), None, clock.get_time(), origin=DESTINATION)
+    report_progress(rider, trip_id, etaSeconds=840)
+
+    record_estimates(session, [job_estimate], clock.get_time())
+    session.flush()
 
     assert rider.get_participant(outing_id, user)["etaSeconds"] == 840
 

@@ -44,7 +44,7 @@ export function SavedDestinationForm({
   );
   const startHomeTrip = useHomeTripStarter();
   const [saveDestination] = useSaveDestinationMutation();
-  const [deleteDestination] = useDeleteSavedDestinationMutation();
+  const [deleteDestination, deletion] = useDeleteSavedDestinationMutation();
   const [changes, setChanges] = useState<Partial<DestinationDraft>>();
   const [isPickingDestination, setIsPickingDestination] = useState(false);
   const draft = {
@@ -66,10 +66,13 @@ export function SavedDestinationForm({
       navigation.dispatch(StackActions.replace('Outing', { outingId }));
     }
   });
-  const isSubmitting = save.isRunning || start.isRunning;
+  const isSubmitting =
+    save.isRunning ||
+    start.isRunning ||
+    deletion.isLoading ||
+    deletion.isSuccess;
 
   async function handleDelete(): Promise<void> {
-    setChanges(undefined);
     await deleteDestination().unwrap();
     navigation.goBack();
   }

@@ -16,6 +16,7 @@ import { DetailLine } from '../common/DetailLine';
 import { ModalSheet } from '../common/ModalSheet';
 import { Notice } from '../common/Notice';
 import { OfflineNotice } from '../common/OfflineNotice';
+import { ExactAlarmNotice } from '../permissions/ExactAlarmNotice';
 import { PermissionNotice } from '../permissions/PermissionNotice';
 import { TravelModeSelector } from '../sharing/TravelModeSelector';
 
@@ -77,6 +78,7 @@ export function DepartureReminderSheet({
         name="notifications"
         message={t('outings.departure.notificationsMissing')}
       />
+      {canNotify && <ExactAlarmNotice />}
       {canNotify && <DetailLine icon={Bell} text={notificationText} />}
       <DetailLine icon={Lock} text={t('outings.departure.privacyHint')} />
     </ModalSheet>

@@ -5,16 +5,14 @@ import { useTranslation } from 'react-i18next';
 
 import { buildAudienceOptions } from '../../helpers/sharing/audience';
 import { deduplicateUsers } from '../../helpers/users';
-import { useAsyncAction } from '../../hooks/common/useAsyncAction';
 import { useSession } from '../../hooks/session/useSession';
 import type { OwnShareResponse } from '../../services/api/generatedApi';
 import { selectCirclePeers } from '../../store/circles/circleSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectOuting } from '../../store/outings/outingSelectors';
-import { updateShare } from '../../store/sharing/sharingThunks';
+import { audienceChanged } from '../../store/sharing/sharingSlice';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { ErrorNotice } from '../common/ErrorNotice';
 import { ModalSheet } from '../common/ModalSheet';
 import { UserPills } from '../contacts/UserPills';
 
@@ -38,32 +36,27 @@ export function AudienceSheet({
   const candidates = outing
     ? buildAudienceOptions(outing, circlePeers, profile).candidates
     : [];
+  const users = deduplicateUsers([...candidates, ...share.audienceUsers]);
 
-  const update = useAsyncAction(async () => {
-    await dispatch(updateShare(share.id, { audience }));
+  function handleSave(): void {
+    const audienceUsers = users.filter(({ id }) => audience.includes(id));
+    dispatch(audienceChanged({ shareId: share.id, audienceUsers }));
     onClose();
-  });
+  }
 
   return (
     <ModalSheet
       title={t('sharing.audience')}
       onClose={onClose}
       footer={
-        <>
-          <ErrorNotice error={update.error} />
-          <Button
-            label={t('common.save')}
-            isLoading={update.isRunning}
-            onPress={update.run}
-          />
-        </>
+        <Button
+          label={t('common.save')}
+          isDisabled={outing?.isHomeTrip && audience.length === 0}
+          onPress={handleSave}
+        />
       }
     >
-      <UserPills
-        users={deduplicateUsers([...candidates, ...share.audienceUsers])}
-        selectedIds={audience}
-        onChange={setAudience}
-      />
+      <UserPills users={users} selectedIds={audience} onChange={setAudience} />
       <AppText variant="secondary">
         {t(
           outing?.isHomeTrip

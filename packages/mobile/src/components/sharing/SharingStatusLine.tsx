@@ -46,13 +46,15 @@ export function SharingStatusLine({
   return (
     <View style={styles.line}>
       {participant.status === 'on_the_way' && (
-        <Icon
-          glyph={
-            PHASE_ICONS[phase] ?? TRAVEL_MODE_ICONS[participant.travelMode]
-          }
-          color={color}
-          size={ICON_SIZE}
-        />
+        <View style={styles.icon}>
+          <Icon
+            glyph={
+              PHASE_ICONS[phase] ?? TRAVEL_MODE_ICONS[participant.travelMode]
+            }
+            color={color}
+            size={ICON_SIZE}
+          />
+        </View>
       )}
       <AppText variant="secondary" color={color} style={styles.text}>
         {text ?? describeProgress(progress, wording)}
@@ -62,6 +64,7 @@ export function SharingStatusLine({
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  line: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs },
+  icon: { marginTop: 1 },
   text: { flex: 1 },
 });

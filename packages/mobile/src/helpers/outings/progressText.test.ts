@@ -34,7 +34,8 @@ test.each([
 test.each([
   ['On the way', {}],
   ['On the way · Estimate unavailable', { etaSeconds: null }],
-  ['No signal · Last seen 4 min ago', { etaUpdatedAt: buildTimestamp(-4) }],
+  ['No signal', { etaUpdatedAt: null, shareStartsAt: buildTimestamp(-4) }],
+  ['No signal\nLast seen 4 min ago', { etaUpdatedAt: buildTimestamp(-4) }],
   ['Sharing paused', { sharingStatus: 'paused' }],
   ['Sharing ended', { shareEndsAt: buildTimestamp() }],
 ])('a row says "%s"', (expected, overrides) => {

@@ -17,7 +17,7 @@ import { useListOwnSharesQuery } from '../../services/api/generatedApi';
 import { selectIsOffline } from '../../store/connection/connectionSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
-  selectHasUnconfirmedStop,
+  selectHasUnconfirmedChange,
   selectOpenShares,
 } from '../../store/sharing/sharingSelectors';
 import { shareStopped } from '../../store/sharing/sharingSlice';
@@ -29,8 +29,8 @@ export function ActiveSharesScreen({
   const dispatch = useAppDispatch();
   const sharesQuery = useListOwnSharesQuery();
   const shares = useAppSelector(selectOpenShares);
-  const hasUnsentStop = useAppSelector(
-    state => selectIsOffline(state) && selectHasUnconfirmedStop(state)
+  const hasUnsentChange = useAppSelector(
+    state => selectIsOffline(state) && selectHasUnconfirmedChange(state)
   );
   const sosShare = shares.find(share => share.trip === null);
   const tripShares = shares.filter(share => share.trip !== null);
@@ -58,7 +58,7 @@ export function ActiveSharesScreen({
         )
       }
     >
-      {hasUnsentStop && <Notice message={t('sharing.active.unsentStop')} />}
+      {hasUnsentChange && <Notice message={t('sharing.active.unsentChange')} />}
       <LocationNotices />
       {sosShare && <SosShareCard share={sosShare} />}
       {shares.map(

@@ -62,6 +62,9 @@ export interface LocalNotifications {
   watchPresses(
     listener: (press: NotificationPress) => Promise<void>
   ): Unsubscribe;
+  /** Always true on iOS. Android 14 and later deny them by default. */
+  canUseExactAlarms(): Promise<boolean>;
+  openExactAlarmSettings(): Promise<void>;
   canBypassQuietMode(): Promise<boolean>;
   openQuietModeSettings(): Promise<void>;
 }

@@ -5,6 +5,7 @@ import type { DepartureReminder } from '../../helpers/outings/departureReminder'
 import {
   getServerTimeMs,
   selectClockOffsetMs,
+  selectIsForeground,
 } from '../connection/connectionSlice';
 import type { ListenerContext } from '../listenerContext';
 import {
@@ -69,6 +70,8 @@ export function startDepartureNotificationListeners(
   context.onAction(reminderRemoved.match, ({ payload: outingId }) =>
     localNotifications.cancelNotification(buildNotificationId(outingId))
   );
+  // The user may have allowed exact alarms in the system's settings.
+  context.watchState(selectIsForeground, rescheduleReminders);
   context.watchState(selectFormatters, rescheduleReminders);
   context.watchState(selectClockOffsetMs, rescheduleReminders);
   context.watchState(

@@ -11,7 +11,7 @@ import { getServerTimeMs } from '../connection/connectionSlice';
 import type { ListenerContext } from '../listenerContext';
 import { fixReceived } from '../location/locationSlice';
 import {
-  selectHasUnconfirmedStop,
+  selectHasUnconfirmedChange,
   selectIsSendingFixes,
   selectSendingShares,
 } from './sharingSelectors';
@@ -29,11 +29,11 @@ export function startFixUploadListeners(context: ListenerContext): void {
     const destinations = shares.flatMap(({ trip }) =>
       trip ? getDestinationPoint(trip) : []
     );
-    // Until the server knows of a stop, it would show the fix to that share's audience.
+    // Until the server knows of a stop or a new audience, it would show the fix to the old one.
     const canUpload =
       shares.length > 0 &&
       selectIsSendingFixes(state) &&
-      !selectHasUnconfirmedStop(state);
+      !selectHasUnconfirmedChange(state);
     if (
       !canUpload ||
       !isFixCurrent(fix, Date.now(), serverTimeMs) ||

@@ -14,9 +14,20 @@ export const selectOpenShares = createSelector(
   [
     (state: RootState) => selectOwnSharesQuery(state).data,
     (state: RootState) => state.sharing.stops,
+    (state: RootState) => state.sharing.audienceChanges,
   ],
-  (shares = [], stops) =>
-    shares.filter(share => !stops.some(stop => stop.shareId === share.id))
+  (shares = [], stops, audienceChanges) =>
+    shares
+      .filter(share => !stops.some(stop => stop.shareId === share.id))
+      .map((share): OwnShareResponse => {
+        const { audienceUsers } =
+          audienceChanges.find(({ shareId }) => shareId === share.id) ?? share;
+        return {
+          ...share,
+          audienceUsers,
+          audience: audienceUsers.map(({ id }) => id),
+        };
+      })
 );
 
 /** The open shares that this phone started, and therefore sends fixes for. */
@@ -33,6 +44,12 @@ export function selectOutingShare(
 
 export function selectHasUnconfirmedStop(state: RootState): boolean {
   return state.sharing.stops.some(stop => !stop.isConfirmed);
+}
+
+export function selectHasUnconfirmedChange(state: RootState): boolean {
+  return (
+    selectHasUnconfirmedStop(state) || state.sharing.audienceChanges.length > 0
+  );
 }
 
 export function selectIsSharingPaused(state: RootState): boolean {

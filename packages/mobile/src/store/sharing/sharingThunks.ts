@@ -1,11 +1,10 @@
-// Starts and changes the user's shares.
+// Starts and extends the user's shares.
 import { MINUTE_MS } from '../../config/time';
 import type { SharingWindow } from '../../helpers/sharing/sharingWindow';
 import {
   generatedApi,
   type HomeTripRequest,
   type OwnShareResponse,
-  type ShareUpdateRequest,
   type TripStartRequest,
 } from '../../services/api/generatedApi';
 import type { AppThunk } from '../types';
@@ -23,7 +22,7 @@ export const SHARE_EXTENSION_MINUTES = 15;
 const { endpoints, util } = generatedApi;
 
 /** Lets GPS start and screens update without waiting for the list of shares to be refetched. */
-function cacheOwnShare(share: OwnShareResponse): AppThunk {
+export function cacheOwnShare(share: OwnShareResponse): AppThunk {
   return dispatch => {
     if (share.stoppedAt === null) {
       dispatch(
@@ -70,22 +69,6 @@ export function startHomeTrip(
 }
 
 /** Rejects with an ApiError. */
-export function updateShare(
-  shareId: string,
-  shareUpdateRequest: ShareUpdateRequest
-): AppThunk<Promise<void>> {
-  return async dispatch => {
-    const share = await dispatch(
-      endpoints.updateShare.initiate(
-        { shareId, shareUpdateRequest },
-        { track: false }
-      )
-    ).unwrap();
-    dispatch(cacheOwnShare(share));
-  };
-}
-
-/** Rejects with an ApiError. */
 export function extendShare(shareId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const share = selectOpenShares(getState()).find(({ id }) => id === shareId);
@@ -94,8 +77,13 @@ export function extendShare(shareId: string): AppThunk<Promise<void>> {
     }
     const endTimeMs =
       Date.parse(share.endsAt) + SHARE_EXTENSION_MINUTES * MINUTE_MS;
-    await dispatch(
-      updateShare(shareId, { endsAt: new Date(endTimeMs).toISOString() })
-    );
+    const shareUpdateRequest = { endsAt: new Date(endTimeMs).toISOString() };
+    const extendedShare = await dispatch(
+      endpoints.updateShare.initiate(
+        { shareId, shareUpdateRequest },
+        { track: false }
+      )
+    ).unwrap();
+    dispatch(cacheOwnShare(extendedShare));
   };
 }

@@ -6,6 +6,7 @@ import {
   buildRouteReport,
   LEFT_TURN_WAYPOINTS,
 } from '../../../dev/factories/routes';
+import { buildOwnTripShare } from '../../../dev/factories/shares';
 import { buildTimestamp } from '../../../dev/factories/timestamps';
 import { followTrack, startGuidance } from '../../../dev/testing/guidance';
 import { startApp } from '../../../dev/testing/startApp';
@@ -128,6 +129,25 @@ describe('I’m late', () => {
         conversationId: buildOutingConversationId('outing-2'),
         text: 'I’m running late',
       },
+    ]);
+  });
+
+  test('on a home trip, each viewer gets a direct message', async () => {
+    const outing = buildOuting({
+      isHomeTrip: true,
+      participants: [buildParticipant({ status: 'on_the_way' })],
+    });
+    const app = await startApp({
+      responses: {
+        listOutings: [outing],
+        listOwnShares: [buildOwnTripShare()],
+      },
+    });
+
+    await sayPhrase(app, 'I’m late');
+
+    expect(app.socket.listReceivedEvents('message.send')).toMatchObject([
+      { conversationId: 'direct_user-amira_user-karim' },
     ]);
   });
 

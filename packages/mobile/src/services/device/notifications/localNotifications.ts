@@ -30,12 +30,16 @@ async function canBypassQuietMode(): Promise<boolean> {
   return ios.criticalAlert === IOSNotificationSetting.ENABLED;
 }
 
+async function canUseExactAlarms(): Promise<boolean> {
+  const { android } = await notifee.getNotificationSettings();
+  return android.alarm !== AndroidNotificationSetting.DISABLED;
+}
+
 // Notifee silently drops an exact alarm that the user has not allowed.
 async function selectAlarmType(): Promise<AlarmType> {
-  const { android } = await notifee.getNotificationSettings();
-  return android.alarm === AndroidNotificationSetting.DISABLED
-    ? AlarmType.SET_AND_ALLOW_WHILE_IDLE
-    : AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE;
+  return (await canUseExactAlarms())
+    ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+    : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
 }
 
 export function createLocalNotifications(
@@ -101,6 +105,10 @@ export function createLocalNotifications(
       enqueueOperation(() => notifee.cancelAllNotifications()),
 
     watchPresses: createPressWatcher(),
+
+    canUseExactAlarms,
+
+    openExactAlarmSettings: () => notifee.openAlarmPermissionSettings(),
 
     canBypassQuietMode,
 
