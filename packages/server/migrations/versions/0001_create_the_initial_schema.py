@@ -611,7 +611,6 @@ def upgrade() -> None:
         ["audience"],
         unique=False,
         postgresql_using="gin",
-        postgresql_where=sa.text("stopped_at IS NULL"),
     )
     op.create_index(
         "ix_location_shares_ends_at",

@@ -14,12 +14,7 @@ IS_NOT_STOPPED = text("stopped_at IS NULL")
 class LocationShare(SQLModel, table=True):
     __tablename__ = "location_shares"
     __table_args__ = (
-        Index(
-            "ix_location_shares_audience",
-            "audience",
-            postgresql_using="gin",
-            postgresql_where=IS_NOT_STOPPED,
-        ),
+        Index("ix_location_shares_audience", "audience", postgresql_using="gin"),
         Index("ix_location_shares_ends_at", "ends_at", postgresql_where=IS_NOT_STOPPED),
     )
 

@@ -1,9 +1,8 @@
 """Deletes an account. Only an empty user row stays, which outings and errands point to."""
 
 from datetime import datetime
-from uuid import UUID
 
-from sqlmodel import Session, SQLModel, col, delete, func, select, update
+from sqlmodel import Session, SQLModel, bindparam, col, delete, func, select, update
 
 from sawa.models.approvals import Approval
 from sawa.models.notifications import Notification
@@ -24,13 +23,15 @@ from sawa.services.profiles import publish_profile_change
 from sawa.services.rate_limits import delete_rate_counters
 from sawa.services.shares.lock import acquire_sharing_lock
 
-
-def delete_owned_rows(session: Session, user_id: UUID) -> None:
-    """Delete what deleting the user row would cascade to, in every table."""
-    for table in reversed(SQLModel.metadata.sorted_tables):
-        for foreign_key in table.foreign_keys:
-            if foreign_key.target_fullname == "users.id" and foreign_key.ondelete == "CASCADE":
-                session.exec(delete(table).where(foreign_key.parent == user_id))
+# Deletes what deleting the user row would cascade to, in every table.
+DELETE_OWNED_ROWS_STATEMENT = select(1).add_cte(
+    *(
+        delete(table).where(foreign_key.parent == bindparam("deleted_id")).cte()
+        for table in SQLModel.metadata.sorted_tables
+        for foreign_key in table.foreign_keys
+        if foreign_key.target_fullname == "users.id" and foreign_key.ondelete == "CASCADE"
+    )
+)
 
 
 def erase_account(session: Session, user: User, now: datetime) -> None:
@@ -52,7 +53,8 @@ def erase_account(session: Session, user: User, now: datetime) -> None:
     session.exec(delete(SignInChallenge).filter_by(email=user.email))
     withdraw_matching_notifications(session, col(Notification.actor_id) == user.id)
     delete_rate_counters(session, user.id)
-    delete_owned_rows(session, user.id)
+    session.flush()
+    session.connection().execute(DELETE_OWNED_ROWS_STATEMENT, {"deleted_id": user.id})
     detach_former_member(session, user.id)
     user.sqlmodel_update(User(id=user.id, status=UserStatus.DELETED, created_at=now))
 
