@@ -9,7 +9,7 @@ import { createMessages } from './support/messages';
 import { createContacts, createOuting, openOuting } from './support/outings';
 import type { Phone } from './support/Phone';
 
-async function createFamily(server: DevApiClient) {
+async function createCircle(server: DevApiClient) {
   const amira = await server.createUser('Amira');
   const karim = await server.createUser('Karim');
   const circle = await server.createCircle({
@@ -19,8 +19,8 @@ async function createFamily(server: DevApiClient) {
   return { amira, karim, circle };
 }
 
-async function createFamilyWithNotes(server: DevApiClient, noteCount: number) {
-  const family = await createFamily(server);
+async function createCircleWithNotes(server: DevApiClient, noteCount: number) {
+  const family = await createCircle(server);
   const texts = Array.from(
     { length: noteCount },
     (_, index) => `Note ${index + 1}`
@@ -53,11 +53,11 @@ function locateMessages({ page }: Phone, senderName: string): Locator {
   return page.getByLabel(new RegExp(`^${senderName}: `));
 }
 
-test('acceptance 7: a reaction shows a count of 1 to all members', async ({
+test('Reactions: a reaction shows a count of 1 to all members', async ({
   server,
   openPhone,
 }) => {
-  const { amira, karim, circle } = await createFamily(server);
+  const { amira, karim, circle } = await createCircle(server);
   const child = await server.createChild('Yara', circle.id);
   const phones = await Promise.all([
     openPhone(amira),
@@ -85,7 +85,7 @@ test('three messages sent offline survive a restart and arrive once, in order', 
   server,
   openPhone,
 }) => {
-  const { amira, karim } = await createFamily(server);
+  const { amira, karim } = await createCircle(server);
   const [senderPhone, readerPhone] = await Promise.all([
     openPhone(amira),
     openPhone(karim),
@@ -134,7 +134,7 @@ test('Open chat on the Outing card counts and shows the outing’s messages', as
   server,
   openPhone,
 }) => {
-  const { amira, karim } = await createFamily(server);
+  const { amira, karim } = await createCircle(server);
   const outing = await createOuting(server, amira, [karim]);
   const [senderPhone, readerPhone] = await Promise.all([
     openPhone(amira),
@@ -158,7 +158,7 @@ test('a long thread opens at its end and loads earlier messages on scrolling', a
   server,
   openPhone,
 }) => {
-  const { amira } = await createFamilyWithNotes(server, 55);
+  const { amira } = await createCircleWithNotes(server, 55);
   const phone = await openPhone(amira);
   const { page } = phone;
 
@@ -178,7 +178,7 @@ test('the last message stays in view when the window shrinks, as under a keyboar
   server,
   openPhone,
 }) => {
-  const { amira } = await createFamilyWithNotes(server, 20);
+  const { amira } = await createCircleWithNotes(server, 20);
   const phone = await openPhone(amira);
   const lastMessage = phone.page.getByLabel(/^You: Note 20,/);
   await openFamilyThread(phone);

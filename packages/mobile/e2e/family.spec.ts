@@ -30,7 +30,7 @@ test('an adult joins a new circle once its parent approves', async ({
   ).toBeVisible();
 });
 
-test('acceptance 8: only one of two simultaneous takers gets the errand', async ({
+test('Errand race: only one of two simultaneous takers gets the errand', async ({
   server,
   openPhone,
 }) => {
@@ -77,7 +77,7 @@ test('acceptance 8: only one of two simultaneous takers gets the errand', async 
   );
 });
 
-test('acceptance 10: a child’s account is pending until the parent approves it', async ({
+test('Child approval: a child’s account is pending until the parent approves it', async ({
   server,
   openPhone,
 }) => {

@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import type { Account } from '../dev/api/DevApiClient';
 import { offsetPoint } from '../dev/factories/locations';
 import type { OutingResponse } from '../src/services/api/generatedApi';
+import { pressButtons } from './support/controls';
 import { expect, test as baseTest } from './support/fixtures';
 import {
   AVENUE_EAST,
@@ -43,10 +44,6 @@ function locateOnAvenue(eastMeters: number) {
   return offsetPoint(AVENUE_WEST, { eastMeters });
 }
 
-function pressButton({ page }: Phone, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 function waitForSpeech(phone: Phone, pattern: RegExp) {
   return expect
     .poll(() => phone.listSpokenTexts())
@@ -59,7 +56,7 @@ async function listReportAlerts(phone: Phone) {
 
 async function startNavigation(phone: Phone, outing: OutingResponse) {
   await openOuting(phone, outing);
-  await pressButton(phone, 'Navigate');
+  await pressButtons(phone, 'Navigate');
   await waitForSpeech(phone, /^Head /);
 }
 
@@ -78,10 +75,10 @@ async function sayCommand(
   buttonName = 'Voice command'
 ) {
   await phone.sayPhrase(phrase);
-  await pressButton(phone, buttonName);
+  await pressButtons(phone, buttonName);
 }
 
-test('a crash filed 1 km ahead is spoken once, at 500 m', async ({
+test('Road report alerts: a crash filed 1 km ahead is spoken once, at 500 m', async ({
   server,
   openGuidedPhone,
   advanceClock,
@@ -103,13 +100,13 @@ test('a crash filed 1 km ahead is spoken once, at 500 m', async ({
   ]);
 });
 
-test('with alerts muted, a crash ahead is shown and not spoken', async ({
+test('Road report alerts: with alerts muted, a crash ahead is shown and not spoken', async ({
   server,
   openGuidedPhone,
   advanceClock,
 }) => {
   const phone = await openGuidedPhone();
-  await pressButton(phone, 'Mute report alerts');
+  await pressButtons(phone, 'Mute report alerts');
   await fileCrash(await server.createUser('Karim'), 1000);
 
   await phone.followPath([AVENUE_WEST, locateOnAvenue(700)], SPEED_MPS);
@@ -136,7 +133,7 @@ test('the third "No" to "Still there?" removes a report', async ({
   }
   await phone.setLocation(locateOnAvenue(60));
 
-  await pressButton(phone, 'No');
+  await pressButtons(phone, 'No');
 
   await expect(phone.page.getByLabel('Crash')).not.toBeAttached();
 });
@@ -207,7 +204,7 @@ test('two slow drivers show as heavy traffic to a third, until the road clears',
   }
   await advanceClock(120, { stepSeconds: 5 });
   for (const slowPhone of slowPhones) {
-    await pressButton(slowPhone, 'End navigation');
+    await pressButtons(slowPhone, 'End navigation');
   }
   await advanceClock(60, { stepSeconds: 20 });
   await expect(phone.page.getByText('Heavy traffic ahead')).toBeVisible();
@@ -238,7 +235,7 @@ test('a convoy shows its lead and the gap, on the card and on the map', async ({
   await expect(locateParticipantRow(leadPhone, 'Karim')).toContainText(
     '2 min behind'
   );
-  await pressButton(leadPhone, 'Navigate');
+  await pressButtons(leadPhone, 'Navigate');
   await expect(locateUserMarker(leadPhone, 'Karim')).toContainText(
     '2 min behind'
   );

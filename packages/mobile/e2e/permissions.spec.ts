@@ -2,6 +2,7 @@
 import type { Locator } from '@playwright/test';
 import type { Account } from '../dev/api/DevApiClient';
 import type { PermissionStatuses } from '../dev/fakes/FakePermissions';
+import { locateButton } from './support/controls';
 import { test as baseTest, expect } from './support/fixtures';
 import {
   createContacts,
@@ -14,7 +15,7 @@ import { test as transitTest } from './support/transit';
 
 /** Each opens a phone on the card of the same outing. */
 interface OutingPhones {
-  openTraveller(permissions: Partial<PermissionStatuses>): Promise<Phone>;
+  openParticipant(permissions: Partial<PermissionStatuses>): Promise<Phone>;
   openViewer(): Promise<Phone>;
 }
 
@@ -25,7 +26,7 @@ const test = baseTest.extend<{ outing: OutingPhones }>({
     const openCard = (account: Account, permissions = {}) =>
       openPhone(account, { permissions, launchUrl: `sawa://outings/${id}` });
     await provide({
-      openTraveller: permissions => openCard(amira, permissions),
+      openParticipant: permissions => openCard(amira, permissions),
       openViewer: () => openCard(bilal),
     });
   },
@@ -35,14 +36,10 @@ function locateText({ page }: Phone, text: string): Locator {
   return page.getByText(text).filter({ visible: true });
 }
 
-function locateButton({ page }: Phone, name: string): Locator {
-  return page.getByRole('button', { name });
-}
-
 test('Location is asked for at the first trip, after its reason', async ({
   outing,
 }) => {
-  const phone = await outing.openTraveller({ location: 'requestable' });
+  const phone = await outing.openParticipant({ location: 'requestable' });
 
   await locateButton(phone, 'Start my trip').click();
   await expect(locateText(phone, 'Nobody sees it unless')).toBeVisible();
@@ -54,7 +51,7 @@ test('Location is asked for at the first trip, after its reason', async ({
 test('Location denied: a banner explains, and a trip cannot start', async ({
   outing,
 }) => {
-  const phone = await outing.openTraveller({ location: 'denied' });
+  const phone = await outing.openParticipant({ location: 'denied' });
 
   await expect(locateText(phone, 'Location is off for Sawa')).toBeVisible();
   await expect(locateButton(phone, 'Start my trip')).toBeDisabled();
@@ -64,7 +61,7 @@ test('Location denied: a banner explains, and a trip cannot start', async ({
 test('Location allowed in the phone’s settings works on return', async ({
   outing,
 }) => {
-  const phone = await outing.openTraveller({ location: 'denied' });
+  const phone = await outing.openParticipant({ location: 'denied' });
   await locateButton(phone, 'Open settings').click();
 
   await phone.setPermissions({ location: 'granted' });
@@ -73,7 +70,7 @@ test('Location allowed in the phone’s settings works on return', async ({
 });
 
 test('Location revoked during a trip pauses sharing', async ({ outing }) => {
-  const phone = await outing.openTraveller({});
+  const phone = await outing.openParticipant({});
   const viewer = await outing.openViewer();
   await startTrip(phone);
 
@@ -88,7 +85,7 @@ test('Location revoked during a trip pauses sharing', async ({ outing }) => {
 test('Approximate location: the trip warns that arrival is not detected', async ({
   outing,
 }) => {
-  const phone = await outing.openTraveller({ preciseLocation: 'denied' });
+  const phone = await outing.openParticipant({ preciseLocation: 'denied' });
 
   await startTrip(phone);
 
@@ -98,7 +95,7 @@ test('Approximate location: the trip warns that arrival is not detected', async 
 test('Background location denied: sharing pauses in the background, with a warning', async ({
   outing,
 }) => {
-  const phone = await outing.openTraveller({ backgroundLocation: 'denied' });
+  const phone = await outing.openParticipant({ backgroundLocation: 'denied' });
   const viewer = await outing.openViewer();
   await startTrip(phone);
   await expect(locateText(phone, 'Sharing pauses when')).toBeVisible();

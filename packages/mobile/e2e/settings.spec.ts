@@ -1,21 +1,17 @@
 // Settings: account deletion, the language and devices.
 import { randomUUID } from 'node:crypto';
-import type { Page } from '@playwright/test';
 import { buildCircleConversationId } from '../src/helpers/chat/conversationIds';
+import { pressButtons } from './support/controls';
+import { createFamily } from './support/families';
 import { expect, test } from './support/fixtures';
 import { createMessages } from './support/messages';
+import type { Phone } from './support/Phone';
 
-async function pressButtons(page: Page, ...names: string[]) {
-  for (const name of names) {
-    await page.getByRole('button', { name }).click();
-  }
-}
-
-async function confirmDeletion(page: Page) {
-  await page.getByLabel('Type DELETE to confirm').fill('delete');
-  await pressButtons(page, 'Delete my account');
-  await expect(page.getByText('Your account is deleted')).toBeVisible();
-  await expect(page.getByText('This phone was signed out')).toBeHidden();
+async function confirmDeletion(phone: Phone) {
+  await phone.page.getByLabel('Type DELETE to confirm').fill('delete');
+  await pressButtons(phone, 'Delete my account');
+  await expect(phone.page.getByText('Your account is deleted')).toBeVisible();
+  await expect(phone.page.getByText('This phone was signed out')).toBeHidden();
 }
 
 test('Account deletion', async ({ server, openPhone }) => {
@@ -32,16 +28,18 @@ test('Account deletion', async ({ server, openPhone }) => {
     circleId: circle.id,
     text: 'Buy bread',
   });
-  const { page } = await openPhone(leila);
+  const phone = await openPhone(leila);
   const { page: viewer } = await openPhone(omar, {
     launchUrl: 'sawa://errands',
   });
   await expect(viewer.getByText('Asked by Leila')).toBeVisible();
 
-  await pressButtons(page, 'Settings', 'Delete account');
-  await confirmDeletion(page);
+  await pressButtons(phone, 'Settings', 'Delete account');
+  await confirmDeletion(phone);
 
-  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  await expect(
+    phone.page.getByRole('button', { name: 'Sign in' })
+  ).toBeVisible();
   await expect(viewer.getByText('Asked by Deleted user')).toBeVisible();
   const [{ members }] = await omar.api.listCircles();
   expect(members).toMatchObject([{ user: { id: omar.id }, role: 'parent' }]);
@@ -53,34 +51,30 @@ test('A parent hands a child over, then deletes the account', async ({
   server,
   openPhone,
 }) => {
-  const leila = await server.createUser('Leila');
-  const omar = await server.createUser('Omar');
-  const circle = await server.createCircle({
-    parents: [leila],
-    adults: [omar],
-  });
-  const child = await server.createChild('Yara', circle.id);
-  const { page } = await openPhone(leila);
-  await pressButtons(page, 'Settings', 'Delete account');
+  const { parent, adult, child } = await createFamily(server);
+  const phone = await openPhone(parent);
+  await pressButtons(phone, 'Settings', 'Delete account');
 
-  await pressButtons(page, 'Omar', 'Make a parent', 'Make a parent');
-  await pressButtons(page, 'Yara', 'Hand over to Omar', 'Hand over to Omar');
-  await confirmDeletion(page);
+  await pressButtons(phone, /Omar/, 'Make a parent', 'Make a parent');
+  await pressButtons(phone, /Yara/, 'Hand over to Omar', 'Hand over to Omar');
+  await confirmDeletion(phone);
 
-  expect(await child.api.getProfile()).toMatchObject({ parentId: omar.id });
+  expect(await child.api.getProfile()).toMatchObject({ parentId: adult.id });
 });
 
 test('Arabic layout', async ({ server, openPhone }) => {
-  const { page } = await openPhone(await server.createUser('Leila'));
+  const phone = await openPhone(await server.createUser('Leila'));
 
-  await pressButtons(page, 'Settings', 'Language');
-  await page.getByRole('radio', { name: 'العربية' }).click();
+  await pressButtons(phone, 'Settings', /Language/);
+  await phone.page.getByRole('radio', { name: 'العربية' }).click();
 
-  await expect(page.getByText('لا توجد مشاوير بعد')).toBeVisible();
-  const firstTab = await page
+  await expect(phone.page.getByText('لا توجد مشاوير بعد')).toBeVisible();
+  const firstTab = await phone.page
     .getByRole('tab', { name: 'الرئيسية' })
     .boundingBox();
-  const lastTab = await page.getByRole('tab', { name: 'المهام' }).boundingBox();
+  const lastTab = await phone.page
+    .getByRole('tab', { name: 'المهام' })
+    .boundingBox();
   expect(firstTab.x).toBeGreaterThan(lastTab.x);
 });
 
@@ -89,10 +83,10 @@ test('A phone that is signed out from Devices says so', async ({
   openPhone,
 }) => {
   const account = await server.createUser('Leila');
-  const { page } = await openPhone(account);
+  const phone = await openPhone(account);
   const lostPhone = await openPhone(await server.signInAs(account.id));
 
-  await pressButtons(page, 'Settings', 'Devices', 'Last used', 'Sign it out');
+  await pressButtons(phone, 'Settings', 'Devices', /Last used/, 'Sign it out');
 
   await expect(
     lostPhone.page.getByText('This phone was signed out')

@@ -2,6 +2,8 @@
 
 import { randomUUID } from 'node:crypto';
 
+import { pressButtons } from './support/controls';
+import { createFamily } from './support/families';
 import { expect, test as baseTest } from './support/fixtures';
 import {
   AVENUE_EAST,
@@ -14,23 +16,12 @@ import {
   startTrip,
 } from './support/outings';
 
-// Leila is Yara's parent, and Omar is another adult of their circle.
 const test = baseTest.extend({
   family: async ({ server }, provide) => {
-    const leila = await server.createUser('Leila');
-    const omar = await server.createUser('Omar');
-    const circle = await server.createCircle({
-      parents: [leila],
-      adults: [omar],
-    });
-    const yara = await server.createChild('Yara', circle.id);
-    await provide({ leila, omar, yara });
+    const { parent, adult, child } = await createFamily(server);
+    await provide({ leila: parent, omar: adult, yara: child });
   },
 });
-
-function pressButton({ page }, name) {
-  return page.getByRole('button', { name }).click();
-}
 
 test('DepartureReminder: a walker is reminded to leave, and is shown as late after leaving too late', async ({
   server,
@@ -45,10 +36,10 @@ test('DepartureReminder: a walker is reminded to leave, and is shown as late aft
   const omarPhone = await openPhone(omar, { location: AVENUE_WEST });
   const sheet = omarPhone.page.getByRole('dialog');
   await openOuting(omarPhone, outing);
-  await pressButton(omarPhone, /Leave by .* Drive/);
+  await pressButtons(omarPhone, /Leave by .* Drive/);
   await sheet.getByRole('radio', { name: 'Walk' }).click();
   await expect(sheet).toContainText('Sawa will remind you at');
-  await pressButton(omarPhone, 'Done');
+  await pressButtons(omarPhone, 'Done');
 
   // The walk takes 24 minutes, and the notification comes 5 minutes earlier.
   await advanceClock(12 * 60);
@@ -71,16 +62,16 @@ test('SavedDestination: a child saves home, and one tap shares the trip until ar
 }) => {
   const leilaPhone = await openPhone(leila);
   const yaraPhone = await openPhone(yara);
-  await pressButton(yaraPhone, 'Heading home');
-  await pressButton(yaraPhone, 'Choose your home');
+  await pressButtons(yaraPhone, 'Heading home');
+  await pressButtons(yaraPhone, /Choose your home/);
   await yaraPhone.page.getByLabel('Search for a place').fill('old mill');
   await yaraPhone.page
     .getByRole('button', { name: 'Old Mill' })
     .first()
     .click();
-  await pressButton(yaraPhone, 'Save');
+  await pressButtons(yaraPhone, 'Save');
 
-  await pressButton(yaraPhone, 'Heading home Tell Leila');
+  await pressButtons(yaraPhone, 'Heading home Tell Leila');
 
   await leilaPhone.waitForNotification('Yara is heading home');
   await expect(locateUserMarker(leilaPhone, 'Yara')).toBeVisible();
@@ -113,7 +104,7 @@ test('SharingStatus: a parent tells a pause, a lost signal and a stop apart', as
     permissions: { backgroundLocation: 'denied' },
   });
   const yaraRow = locateParticipantRow(leilaPhone, 'Yara');
-  await pressButton(yaraPhone, 'Heading home Tell Leila');
+  await pressButtons(yaraPhone, 'Heading home Tell Leila');
   await expect(yaraRow).toContainText(/On the way.*\d+ min/);
 
   await yaraPhone.setForeground(false);
@@ -126,7 +117,7 @@ test('SharingStatus: a parent tells a pause, a lost signal and a stop apart', as
   await expect(yaraRow).toContainText('No signal');
   await leilaPhone.waitForNotification('No signal from Yara');
 
-  await pressButton(yaraPhone, 'Stop sharing');
+  await pressButtons(yaraPhone, 'Stop sharing');
   await yaraPhone.setOnline(true);
   await expect(yaraRow).toContainText('Sharing ended');
   await leilaPhone.openLink('sawa://family');
@@ -154,15 +145,15 @@ test('ActiveSharesScreen: changes an audience, extends a share and stops all off
     });
   }
   const phone = await openPhone(leila);
-  await pressButton(phone, 'Sharing with Omar and Yara');
+  await pressButtons(phone, /Sharing with Omar and Yara/);
 
-  await pressButton(phone, '1 person sees you Omar');
+  await pressButtons(phone, '1 person sees you Omar');
   await phone.page.getByRole('checkbox', { name: 'Omar' }).click();
   await phone.page.getByRole('checkbox', { name: 'Yara' }).click();
-  await pressButton(phone, 'Save');
+  await pressButtons(phone, 'Save');
   await expect.poll(() => omar.api.listVisibleShares()).toEqual([]);
 
-  await pressButton(phone, 'Add 15 min');
+  await pressButtons(phone, 'Add 15 min');
   await expect
     .poll(async () => {
       const [{ startsAt, endsAt }] = await yara.api.listVisibleShares();
@@ -171,7 +162,7 @@ test('ActiveSharesScreen: changes an audience, extends a share and stops all off
     .toBe(30 * 60_000);
 
   await phone.setOnline(false);
-  await pressButton(phone, 'Stop all sharing');
+  await pressButtons(phone, 'Stop all sharing');
   await expect(
     phone.page.getByText('You’re not sharing your location')
   ).toBeVisible();

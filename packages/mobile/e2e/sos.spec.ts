@@ -1,7 +1,9 @@
 // An SOS and its delivery check, between the phones of one circle.
 import type { Locator } from '@playwright/test';
-import type { Account, DevApiClient } from '../dev/api/DevApiClient';
+import { locateButton } from './support/controls';
+import { createFamily } from './support/families';
 import { expect, test } from './support/fixtures';
+import { locateParticipantRow } from './support/outings';
 import type { Phone } from './support/Phone';
 
 type AdvanceClock = (
@@ -9,28 +11,8 @@ type AdvanceClock = (
   options?: { stepSeconds: number }
 ) => Promise<void>;
 
-async function createFamily(
-  server: DevApiClient
-): Promise<Record<'parent' | 'adult' | 'child', Account>> {
-  const parent = await server.createUser('Leila', { phone: '+21620123456' });
-  const adult = await server.createUser('Omar');
-  const circle = await server.createCircle({
-    parents: [parent],
-    adults: [adult],
-  });
-  return { parent, adult, child: await server.createChild('Yara', circle.id) };
-}
-
-function locateButton({ page }: Phone, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
 function locateHeading({ page }: Phone, name: string): Locator {
   return page.getByRole('heading', { name });
-}
-
-function locateMemberRow({ page }: Phone, name: string): Locator {
-  return page.getByRole('listitem').filter({ hasText: name });
 }
 
 async function holdSosButton(
@@ -53,7 +35,7 @@ async function sendSos(
   await advanceClock(5, { stepSeconds: 1 });
 }
 
-test('acceptance 9: an SOS alerts all members with its location, and acknowledgements appear', async ({
+test('SOS: all members are alerted with its location, and acknowledgements appear', async ({
   server,
   openPhone,
   advanceClock,
@@ -74,13 +56,17 @@ test('acceptance 9: an SOS alerts all members with its location, and acknowledge
     await expect(locateHeading(member, 'Yara needs help')).toBeVisible();
     await expect(member.page.getByText('36.00400, 10.00200')).toBeVisible();
   }
-  await expect(locateMemberRow(child, 'Leila')).toContainText('Delivered');
+  await expect(locateParticipantRow(child, 'Leila')).toContainText('Delivered');
 
   await locateButton(parent, 'Acknowledge').click();
   await adult.pressNotificationAction('Yara needs help');
 
-  await expect(locateMemberRow(child, 'Leila')).toContainText('Acknowledged');
-  await expect(locateMemberRow(child, 'Omar')).toContainText('Acknowledged');
+  await expect(locateParticipantRow(child, 'Leila')).toContainText(
+    'Acknowledged'
+  );
+  await expect(locateParticipantRow(child, 'Omar')).toContainText(
+    'Acknowledged'
+  );
 });
 
 test('a tap on the SOS ring sends nothing', async ({
@@ -117,10 +103,12 @@ test('an offline SOS survives a restart and reaches a member who connects later'
   await locateButton(child, 'SOS not sent yet').click();
   await child.setOnline(true);
 
-  await expect(locateMemberRow(child, 'Leila')).toContainText('Not delivered');
+  await expect(locateParticipantRow(child, 'Leila')).toContainText(
+    'Not delivered'
+  );
   const parent = await openPhone(family.parent);
   await expect(parent.page.getByText('Location unavailable')).toBeVisible();
-  await expect(locateMemberRow(child, 'Leila')).toContainText('Delivered');
+  await expect(locateParticipantRow(child, 'Leila')).toContainText('Delivered');
 });
 
 test('an SOS is emailed, and repeats after a minute without an acknowledgement', async ({
@@ -199,14 +187,16 @@ test('SosDeliveryCheck shows whose phone would ring, and follows a member’s fi
 
   await adult.page.getByText('Test only: Leila is testing SOS').click();
   await expect(locateButton(adult, 'Open settings')).toBeVisible();
-  await expect(locateMemberRow(parent, 'Omar')).toContainText(
+  await expect(locateParticipantRow(parent, 'Omar')).toContainText(
     'notifications are off'
   );
-  await expect(locateMemberRow(parent, 'Yara')).toContainText('Not received');
+  await expect(locateParticipantRow(parent, 'Yara')).toContainText(
+    'Not received'
+  );
 
   await adult.setPermissions({ notifications: 'granted' });
 
-  await expect(locateMemberRow(parent, 'Omar')).toContainText(
+  await expect(locateParticipantRow(parent, 'Omar')).toContainText(
     'rings through quiet mode'
   );
   expect(await family.adult.api.listVisibleShares()).toEqual([]);

@@ -17,7 +17,7 @@ async function listOngoingTitles(phone) {
     .map(({ title }) => title);
 }
 
-test('acceptance 6: a locked, offline phone gets a get-off alert one stop ahead on each ride', async ({
+test('Transit alert: a locked, offline phone gets a get-off alert one stop ahead on each ride', async ({
   trip,
   advanceClock,
 }) => {

@@ -9,7 +9,7 @@ import { startListeners } from './store/listeners';
 import { signedOut } from './store/session/sessionSlice';
 import type { AppStore, StoreServices } from './store/types';
 
-export interface ApplicationOptions {
+interface ApplicationOptions {
   apiUrl: string;
   device: DeviceServices;
   createPushService: PushServiceFactory;

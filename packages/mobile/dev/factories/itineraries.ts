@@ -10,16 +10,12 @@ import type {
   OwnTripSummary,
   WalkLeg,
 } from '../../src/services/api/generatedApi';
-import { DEFAULT_POINT, offsetPoint } from './locations';
+import { buildGridPoint } from './locations';
 import { buildOwnShare, buildTripSummary } from './shares';
 import { buildTimestamp } from './timestamps';
 
 const MINUTES_PER_STOP = 2;
 const WALK_MINUTES = 3;
-
-export function buildGridPoint(eastMeters: number, northMeters = 0): GeoPoint {
-  return offsetPoint(DEFAULT_POINT, { eastMeters, northMeters });
-}
 
 /** Line 1 runs east through A to D, and line 2 north through E to G. */
 export const GRID_POINTS = {

@@ -36,6 +36,10 @@ export function offsetPoint(
   };
 }
 
+export function buildGridPoint(eastMeters: number, northMeters = 0): GeoPoint {
+  return offsetPoint(DEFAULT_POINT, { eastMeters, northMeters });
+}
+
 export function buildRegion(): RegionResponse {
   return {
     southWest: offsetPoint(DEFAULT_POINT, {

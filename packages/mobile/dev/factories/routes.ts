@@ -12,7 +12,7 @@ import type {
   RoutePlan,
   RouteReport,
 } from '../../src/services/api/generatedApi';
-import { DEFAULT_POINT, offsetPoint } from './locations';
+import { buildGridPoint } from './locations';
 import { buildTimestamp } from './timestamps';
 
 /** A point of a route, with the manoeuvre that happens there. */
@@ -32,13 +32,6 @@ export const LEFT_TURN_WAYPOINTS: Waypoint[] = [
   [1500, 0, { modifier: 'left', roadName: 'Mill Street' }],
   [1500, 1000],
 ];
-
-export function buildGridPoint(
-  eastMeters: number,
-  northMeters: number
-): GeoPoint {
-  return offsetPoint(DEFAULT_POINT, { eastMeters, northMeters });
-}
 
 function listPoints(waypoints: Waypoint[]): GeoPoint[] {
   return waypoints.map(([eastMeters, northMeters]) =>

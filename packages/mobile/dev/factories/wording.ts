@@ -1,7 +1,9 @@
 // The translator and formatters that pure wording functions take.
 import type { Locale } from '../../src/config/locales';
-import { createFormatters } from '../../src/helpers/formatting/formatters';
-import type { WordingContext } from '../../src/helpers/outings/progressText';
+import {
+  createFormatters,
+  type WordingContext,
+} from '../../src/helpers/formatting/formatters';
 import { i18n } from '../../src/i18n';
 import type { Units } from '../../src/services/api/generatedApi';
 

@@ -6,7 +6,7 @@ import type {
 } from '../../src/services/device/notificationTypes';
 import type { AppLifecycle } from '../../src/services/device/types';
 
-export interface RunningService {
+interface RunningService {
   notification: LocalNotification;
   usesLocation: boolean;
 }

@@ -3,14 +3,14 @@
 import type { Links, Unsubscribe } from '../../src/services/device/types';
 import { createEmitter } from '../../src/helpers/emitter';
 
-export interface SmsDraft {
+interface SmsDraft {
   phoneNumbers: string[];
   body: string;
 }
 
 export class FakeLinks implements Links {
   hasTelephony = true;
-  readonly dialledNumbers: string[] = [];
+  readonly dialedNumbers: string[] = [];
   readonly smsDrafts: SmsDraft[] = [];
   readonly webPageUrls: string[] = [];
   private readonly incomingLinks = createEmitter<string>();
@@ -19,7 +19,7 @@ export class FakeLinks implements Links {
 
   async openDialer(phoneNumber: string): Promise<void> {
     this.assertTelephony();
-    this.dialledNumbers.push(phoneNumber);
+    this.dialedNumbers.push(phoneNumber);
   }
 
   async openSmsComposer(phoneNumbers: string[], body: string): Promise<void> {

@@ -16,8 +16,6 @@ export class FakePermissions implements Permissions {
     notifications: 'granted',
     microphone: 'granted',
   };
-  /** The user's answer to the prompt of a `requestable` permission. */
-  promptAnswer: PermissionStatus = 'granted';
   readonly promptedNames: PermissionName[] = [];
   settingsOpenCount = 0;
 
@@ -29,10 +27,11 @@ export class FakePermissions implements Permissions {
     return this.statuses[name];
   }
 
+  /** The user accepts every prompt. */
   async requestPermission(name: PermissionName): Promise<PermissionStatus> {
     if (this.statuses[name] === 'requestable') {
       this.promptedNames.push(name);
-      this.statuses[name] = this.promptAnswer;
+      this.statuses[name] = 'granted';
     }
     return this.statuses[name];
   }

@@ -1,11 +1,9 @@
 // A recogniser that hears the phrases that a test gives it.
 
-import type { Locale } from '../../src/config/locales';
 import type { VoiceRecognition } from '../../src/services/device/types';
 
 export class FakeVoiceRecognition implements VoiceRecognition {
   isAvailable = true;
-  readonly requestedLocales: Locale[] = [];
   private resolveRecognition: ((result: string[]) => void) | null = null;
   private readonly queuedResults: string[][] = [];
 
@@ -13,11 +11,10 @@ export class FakeVoiceRecognition implements VoiceRecognition {
     return this.resolveRecognition !== null;
   }
 
-  async recognizePhrase(locale: Locale): Promise<string[]> {
+  async recognizePhrase(): Promise<string[]> {
     if (!this.isAvailable) {
       throw new Error('Speech recognition is unavailable');
     }
-    this.requestedLocales.push(locale);
     return (
       this.queuedResults.shift() ??
       new Promise(resolve => {

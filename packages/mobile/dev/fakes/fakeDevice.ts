@@ -28,7 +28,6 @@ import {
   FakeSpeech,
 } from './fakeOutputs';
 import { FakePermissions, type PermissionStatuses } from './FakePermissions';
-import { FakePhotoPicker } from './FakePhotoPicker';
 import { FakeKeyValueStorage, FakeTokenStorage } from './fakeStorage';
 import { FakeDateTimePicker, fakeMap } from './fakeViews';
 import { FakeVoiceRecognition } from './FakeVoiceRecognition';
@@ -62,7 +61,6 @@ export interface FakeDevice extends DeviceServices {
   links: FakeLinks;
   localNotifications: FakeLocalNotifications;
   permissions: FakePermissions;
-  photoPicker: FakePhotoPicker;
   shareSheet: FakeShareSheet;
   speech: FakeSpeech;
   tokenStorage: FakeTokenStorage;
@@ -107,7 +105,7 @@ export function createFakeDevice(
     map: fakeMap,
     openSocket: connectivity.wrapSocketFactory(openSocket),
     permissions,
-    photoPicker: new FakePhotoPicker(),
+    photoPicker: { pickPhoto: async () => null },
     shareSheet: new FakeShareSheet(),
     speech: new FakeSpeech(),
     tokenStorage: new FakeTokenStorage(state.token, state.isKeychainReadable),

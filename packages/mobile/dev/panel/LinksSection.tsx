@@ -9,7 +9,7 @@ export function LinksSection({ phone }: PhoneSectionProps): ReactElement {
   const { links, shareSheet } = phone.device;
   const records = [
     ...shareSheet.sharedTexts.map(text => `Shared: ${text}`),
-    ...links.dialledNumbers.map(phoneNumber => `Call: ${phoneNumber}`),
+    ...links.dialedNumbers.map(phoneNumber => `Call: ${phoneNumber}`),
     ...links.smsDrafts.map(
       ({ phoneNumbers, body }) => `SMS to ${phoneNumbers.join(', ')}: ${body}`
     ),

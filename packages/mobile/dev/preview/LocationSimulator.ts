@@ -1,48 +1,32 @@
 // Moves the simulated phone along a path. Its position is a function of the
 // page's clock, so advancing that clock also advances the phone.
 
-import { along } from '@turf/along';
-import { bearing } from '@turf/bearing';
-import { bearingToAzimuth, lineString } from '@turf/helpers';
-
+import { SECOND_MS } from '../../src/config/time';
+import type { GeoPoint } from '../../src/helpers/geo';
 import {
-  computeDistanceMeters,
-  convertToGeoJsonPosition,
-  type GeoPoint,
-} from '../../src/helpers/geo';
+  buildRouteLine,
+  getLengthMeters,
+  locateOffset,
+  type RouteLine,
+} from '../../src/helpers/guidance/routeLine';
 import type { FakeGeolocation, FakeLocation } from '../fakes/FakeGeolocation';
 
 interface Movement {
-  path: GeoPoint[];
+  line: RouteLine;
   speedMps: number;
   startTimeMs: number;
 }
 
-function findPointAlong(path: GeoPoint[], distanceMeters: number): GeoPoint {
-  const line = lineString(path.map(convertToGeoJsonPosition));
-  const { geometry } = along(line, distanceMeters, { units: 'meters' });
-  const [lng, lat] = geometry.coordinates as [number, number];
-  return { lat, lng };
-}
-
 function computeLocation({
-  path,
+  line,
   speedMps,
   startTimeMs,
 }: Movement): FakeLocation {
-  const travelledMeters = (speedMps * (Date.now() - startTimeMs)) / 1000;
-  const point = findPointAlong(path, travelledMeters);
-  const nextPoint = findPointAlong(path, travelledMeters + 1);
-  if (computeDistanceMeters(point, nextPoint) === 0) {
-    return point;
-  }
-  const heading = bearingToAzimuth(
-    bearing(
-      convertToGeoJsonPosition(point),
-      convertToGeoJsonPosition(nextPoint)
-    )
-  );
-  return { ...point, speedMps, heading };
+  const offsetMeters = (speedMps * (Date.now() - startTimeMs)) / SECOND_MS;
+  const { point, bearing } = locateOffset(line, offsetMeters);
+  return offsetMeters < getLengthMeters(line)
+    ? { ...point, speedMps, heading: bearing }
+    : point;
 }
 
 export class LocationSimulator {
@@ -59,7 +43,11 @@ export class LocationSimulator {
 
   /** The phone stays at the end of `path` once it gets there. */
   followPath(path: GeoPoint[], speedMps: number): void {
-    this.movement = { path, speedMps, startTimeMs: Date.now() };
+    this.movement = {
+      line: buildRouteLine(path),
+      speedMps,
+      startTimeMs: Date.now(),
+    };
     this.reportFix();
   }
 

@@ -5,7 +5,7 @@ import type { ErrorBody, ErrorCode } from '../../src/services/api/generatedApi';
 import type { EndpointName, EndpointResponse } from '../api/endpointTypes';
 import { matchRoute, type RouteMatch } from './openApiRoutes';
 
-export interface RecordedRequest {
+interface RecordedRequest {
   endpointName: EndpointName;
   path: string;
   /** Keyed as in the OpenAPI file: `outing_id`. */

@@ -19,7 +19,7 @@ export function startGuidance(
     travelMode: 'drive',
     ...overrides,
   };
-  return app.runAndWait(() => app.store.dispatch(guidanceStarted(trip)));
+  return app.dispatch(guidanceStarted(trip));
 }
 
 /** Reports one fix a second. */

@@ -10,9 +10,7 @@ const FIXES_PER_POINT = 6;
 
 /** Ends at stop A, at the time of the first departure. */
 export async function startTripAtFirstStop(app: TestApp): Promise<void> {
-  await app.runAndWait(() =>
-    app.store.dispatch(transitTripStarted(buildTransitTrip()))
-  );
+  await app.dispatch(transitTripStarted(buildTransitTrip()));
   await app.runAndWait(() => app.device.geolocation.emitFix(GRID_POINTS.A));
   await app.advanceTime(4 * MINUTE_MS);
 }

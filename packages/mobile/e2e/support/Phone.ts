@@ -55,12 +55,6 @@ export class Phone {
     );
   }
 
-  failMapLoad(): Promise<void> {
-    return this.page.evaluate(() =>
-      window.simulatedPhone.mapSettings.hasLoadFailed.setValue(true)
-    );
-  }
-
   /** Keeps the keychain, storage, position, permissions and network state. */
   async restartApp(): Promise<void> {
     await this.page.reload();

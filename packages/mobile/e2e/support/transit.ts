@@ -23,7 +23,7 @@ interface StartedTrip {
   travelThrough(stops: RideStop[]): Promise<void>;
 }
 
-export const HOSPITAL = offsetPoint(DEFAULT_POINT, {
+const HOSPITAL = offsetPoint(DEFAULT_POINT, {
   eastMeters: -1480,
   northMeters: 370,
 });

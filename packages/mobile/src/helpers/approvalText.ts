@@ -1,4 +1,4 @@
-// Words an approval request, and what approving it allows.
+// Describes an approval request, and what approving it allows.
 
 import type { TFunction } from 'i18next';
 

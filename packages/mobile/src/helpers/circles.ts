@@ -1,4 +1,4 @@
-// Reads a user's standing in a circle.
+// Reads a user's role in a circle.
 
 import type { CircleResponse, CircleRole } from '../services/api/generatedApi';
 

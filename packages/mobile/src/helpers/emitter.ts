@@ -1,6 +1,6 @@
 // A typed set of listeners.
 
-export interface Emitter<Value> {
+interface Emitter<Value> {
   /** Returns the function that unsubscribes. */
   subscribe(listener: (value: Value) => void): () => void;
   emit(value: Value): void;

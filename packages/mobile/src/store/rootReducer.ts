@@ -25,7 +25,7 @@ import { settingsReducer } from './settings/settingsSlice';
 import { sharingReducer } from './sharing/sharingSlice';
 import { sosReadinessReducer } from './sos/sosReadinessSlice';
 import { sosReducer } from './sos/sosSlice';
-import { STORED_TRANSIT_KEYS, transitReducer } from './transit/transitSlice';
+import { STORED_TRANSIT_FIELDS, transitReducer } from './transit/transitSlice';
 import { voiceReducer } from './voice/voiceSlice';
 
 /** Raise it, with a `migrate` step, when a stored slice changes shape. */
@@ -96,7 +96,7 @@ export function createRootReducer(storage: KeyValueStorage) {
     transit: persistSlice(
       'transit',
       clearOnSignOut(transitReducer),
-      STORED_TRANSIT_KEYS
+      STORED_TRANSIT_FIELDS
     ),
     voice: clearOnSignOut(voiceReducer),
   });

@@ -10,13 +10,12 @@ export function BrowserMapPolyline({
   color,
   width,
   isDashed,
-  zIndex,
 }: MapPolylineProps): null {
   const { addPolyline } = useMapContext();
 
   useEffect(
-    () => addPolyline({ points, color, width, isDashed, zIndex }),
-    [addPolyline, points, color, width, isDashed, zIndex]
+    () => addPolyline({ points, color, width, isDashed }),
+    [addPolyline, points, color, width, isDashed]
   );
 
   return null;

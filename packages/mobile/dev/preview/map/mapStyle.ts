@@ -30,7 +30,6 @@ function buildPolylineLayer(isDashed: boolean): LayerSpecification {
     layout: {
       'line-cap': 'round',
       'line-join': 'round',
-      'line-sort-key': ['get', 'zIndex'],
     },
     paint: {
       'line-color': ['get', 'color'],
@@ -52,12 +51,11 @@ export function buildMapStyle({
   const colors = MAP_COLORS[colorScheme];
   const lines = polylines
     .filter(({ points }) => points.length > 1)
-    .map(({ points, color, width, isDashed = false, zIndex = 0 }) =>
+    .map(({ points, color, width, isDashed = false }) =>
       lineString(points.map(convertToGeoJsonPosition), {
         color,
         width,
         isDashed,
-        zIndex,
       })
     );
   return {

@@ -6,7 +6,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ThreadMessage } from '../../helpers/chat/threadMessages';
 import { useErrorMessage } from '../../hooks/common/useErrorMessage';
-import { entryRemoved, retryMessage } from '../../store/chat/outboxSlice';
+import { entryRemoved } from '../../store/chat/outboxSlice';
+import { retryMessage } from '../../store/chat/outboxThunks';
 import { useAppDispatch } from '../../store/hooks';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';

@@ -15,7 +15,7 @@ import {
 import { getTextDirection } from '../../helpers/formatting/bidirectionalText';
 import { countCharacters } from '../../helpers/text';
 import { draftChanged, selectDraft } from '../../store/chat/chatSlice';
-import { queueMessage } from '../../store/chat/outboxSlice';
+import { queueMessage } from '../../store/chat/outboxThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { radii, sizes, spacing, typography } from '../../theme/tokens';
 import { AppText } from '../common/AppText';

@@ -2,16 +2,14 @@
 
 import { useNavigation } from '@react-navigation/native';
 import MapIcon from 'lucide-react-native/icons/map';
-import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { findPeer } from '../../helpers/chat/conversationText';
-import { getDisplayName } from '../../helpers/users';
-import { useDialer } from '../../hooks/common/useDialer';
 import { useSession } from '../../hooks/session/useSession';
 import type { ConversationResponse } from '../../services/api/generatedApi';
 import { IconButton } from '../common/IconButton';
+import { CallButton } from '../contacts/CallButton';
 
 interface ThreadHeaderButtonProps {
   conversation: ConversationResponse;
@@ -22,7 +20,6 @@ export function ThreadHeaderButton({
 }: ThreadHeaderButtonProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openDialer = useDialer();
   const { refId, type } = conversation;
   const peer = findPeer(conversation, useSession().userId);
 
@@ -37,15 +34,5 @@ export function ThreadHeaderButton({
       />
     );
   }
-  if (!peer?.phone) {
-    return null;
-  }
-  const { phone } = peer;
-  return (
-    <IconButton
-      icon={Phone}
-      label={t('common.callUser', { name: getDisplayName(peer, t) })}
-      onPress={() => openDialer(phone)}
-    />
-  );
+  return peer?.phone ? <CallButton user={peer} variant="plain" /> : null;
 }

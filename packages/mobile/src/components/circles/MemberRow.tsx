@@ -1,28 +1,24 @@
 // Another member of a circle, with Call and Message. For an adult, the name opens a menu.
 
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import Phone from 'lucide-react-native/icons/phone';
-import PhoneOff from 'lucide-react-native/icons/phone-off';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getDisplayName } from '../../helpers/users';
-import { useDialer } from '../../hooks/common/useDialer';
 import { useSession } from '../../hooks/session/useSession';
 import type {
   CircleMemberResponse,
   CircleResponse,
   VisibleShareResponse,
 } from '../../services/api/generatedApi';
-import { showBanner } from '../../services/banners';
 import { sizes, spacing } from '../../theme/tokens';
 import { DirectChatButton } from '../chat/DirectChatButton';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { Icon } from '../common/Icon';
-import { IconButton } from '../common/IconButton';
 import { Touchable } from '../common/Touchable';
+import { CallButton } from '../contacts/CallButton';
 import { MemberActionSheet } from './MemberActionSheet';
 import { MemberShareStatus } from './MemberShareStatus';
 
@@ -39,18 +35,9 @@ export function MemberRow({
 }: MemberRowProps): ReactElement {
   const { user } = member;
   const { t } = useTranslation();
-  const openDialer = useDialer();
   const hasMenu = useSession().profile.role === 'adult';
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const name = getDisplayName(user, t);
-
-  function handleCall(): void {
-    if (user.phone === null) {
-      showBanner({ title: t('circles.noPhone', { name }) });
-    } else {
-      openDialer(user.phone);
-    }
-  }
 
   const summary = (
     <>
@@ -84,12 +71,7 @@ export function MemberRow({
           {summary}
         </View>
       )}
-      <IconButton
-        icon={user.phone === null ? PhoneOff : Phone}
-        label={t('common.callUser', { name })}
-        variant="tinted"
-        onPress={handleCall}
-      />
+      <CallButton user={user} />
       <DirectChatButton user={user} />
       {isMenuOpen && (
         <MemberActionSheet

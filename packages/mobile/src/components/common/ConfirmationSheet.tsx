@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useAsyncAction } from '../../hooks/common/useAsyncAction';
 import { AppText } from './AppText';
 import { Button } from './Button';
-import { ErrorNotice } from './ErrorNotice';
 import { ModalSheet } from './ModalSheet';
+import { SubmitButton } from './SubmitButton';
 
 export interface ConfirmationSheetProps {
   title: string;
@@ -36,12 +36,10 @@ export function ConfirmationSheet({
       onClose={onClose}
       footer={
         <>
-          <ErrorNotice error={confirmation.error} />
-          <Button
+          <SubmitButton
             label={confirmLabel}
             variant={isDestructive ? 'destructive' : 'primary'}
-            isLoading={confirmation.isRunning}
-            onPress={confirmation.run}
+            action={confirmation}
           />
           <Button
             label={t('common.cancel')}

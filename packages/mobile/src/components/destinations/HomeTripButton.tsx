@@ -19,6 +19,7 @@ import { useHomeTripStarter } from '../../hooks/destinations/useHomeTripStarter'
 import { useGetSavedDestinationQuery } from '../../services/api/generatedApi';
 import { selectCirclePeers } from '../../store/circles/circleSelectors';
 import { useAppSelector } from '../../store/hooks';
+import { selectIsDenied } from '../../store/permissions/permissionsSlice';
 import { selectOpenShares } from '../../store/sharing/sharingSelectors';
 import { floatingShadow, radii, sizes, spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
@@ -39,8 +40,8 @@ export function HomeTripButton(): ReactElement | null {
   const viewerNames = useAppSelector(selectCirclePeers)
     .filter(({ user }) => destination?.audience.includes(user.id))
     .map(({ user }) => getDisplayName(user, t));
-  const isLocationDenied = useAppSelector(
-    state => state.permissions.location === 'denied'
+  const isLocationDenied = useAppSelector(state =>
+    selectIsDenied(state, 'location')
   );
   const hasHomeTrip = useAppSelector(selectOpenShares).some(
     share => share.trip?.isHomeTrip

@@ -19,6 +19,7 @@ import {
 } from '../../services/api/generatedApi';
 import { selectCirclePeers } from '../../store/circles/circleSelectors';
 import { useAppSelector } from '../../store/hooks';
+import { selectIsDenied } from '../../store/permissions/permissionsSlice';
 import { ButtonPair } from '../common/ButtonPair';
 import { DiscardGuard } from '../common/DiscardGuard';
 import { ErrorNotice } from '../common/ErrorNotice';
@@ -39,8 +40,8 @@ export function SavedDestinationForm({
   const navigation = useNavigation();
   const { profile } = useSession();
   const circlePeers = useAppSelector(selectCirclePeers);
-  const isLocationDenied = useAppSelector(
-    state => state.permissions.location === 'denied'
+  const isLocationDenied = useAppSelector(state =>
+    selectIsDenied(state, 'location')
   );
   const startHomeTrip = useHomeTripStarter();
   const [saveDestination] = useSaveDestinationMutation();

@@ -1,4 +1,4 @@
-// The one thing that most limits guidance at the moment, if anything does.
+// The condition that most limits guidance, if there is one.
 
 import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
 import WifiOff from 'lucide-react-native/icons/wifi-off';

@@ -4,7 +4,7 @@ import type { Step } from '../../helpers/guidance/guidedRoute';
 import { getTurnSide } from '../../helpers/guidance/instructionText';
 import type { ManoeuvreModifier } from '../../services/api/generatedApi';
 
-export interface ManoeuvreShape {
+interface ManoeuvreShape {
   path: string;
   /** Where the arrowhead starts, and its direction in degrees clockwise from up. */
   head: { x: number; y: number; angle: number };

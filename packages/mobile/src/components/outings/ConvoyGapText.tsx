@@ -1,4 +1,4 @@
-// A participant's place in a convoy, and nothing in a meet-up.
+// A participant's role in a convoy, and nothing in a meet-up.
 
 import type { ReactElement } from 'react';
 import { describeConvoyGap } from '../../helpers/outings/convoyGap';

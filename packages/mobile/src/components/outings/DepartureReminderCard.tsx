@@ -3,7 +3,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { needsDepartureReminder } from '../../helpers/outings/departureReminder';
-import { describeDeparture } from '../../helpers/outings/punctualityText';
+import { describeDepartureTime } from '../../helpers/outings/punctualityText';
 import { useWordingContext } from '../../hooks/common/useWordingContext';
 import { useSession } from '../../hooks/session/useSession';
 import type { OutingResponse } from '../../services/api/generatedApi';
@@ -40,7 +40,7 @@ export function DepartureReminderCard({
     }
     return reminder.departureTimeMs === null
       ? t('outings.departure.unavailable')
-      : describeDeparture(reminder.departureTimeMs, wording);
+      : describeDepartureTime(reminder.departureTimeMs, wording);
   }
 
   if (

@@ -7,9 +7,8 @@ import {
   useInviteUsersMutation,
   type OutingResponse,
 } from '../../services/api/generatedApi';
-import { Button } from '../common/Button';
-import { ErrorNotice } from '../common/ErrorNotice';
 import { ModalSheet } from '../common/ModalSheet';
+import { SubmitButton } from '../common/SubmitButton';
 import { InviteePicker } from './InviteePicker';
 
 interface InviteMoreSheetProps {
@@ -37,15 +36,11 @@ export function InviteMoreSheet({
       title={t('outings.inviteMore')}
       onClose={onClose}
       footer={
-        <>
-          <ErrorNotice error={invitation.error} />
-          <Button
-            label={t('outings.invite')}
-            isDisabled={inviteeIds.length === 0}
-            isLoading={invitation.isRunning}
-            onPress={invitation.run}
-          />
-        </>
+        <SubmitButton
+          label={t('outings.invite')}
+          isDisabled={inviteeIds.length === 0}
+          action={invitation}
+        />
       }
     >
       <InviteePicker

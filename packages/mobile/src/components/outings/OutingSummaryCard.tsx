@@ -7,7 +7,7 @@ import {
   isOutingOpen,
 } from '../../helpers/outings/participants';
 import { describeOutingProgress } from '../../helpers/outings/progressText';
-import { describeDeparture } from '../../helpers/outings/punctualityText';
+import { describeDepartureTime } from '../../helpers/outings/punctualityText';
 import { getDisplayName } from '../../helpers/users';
 import { useWordingContext } from '../../hooks/common/useWordingContext';
 import { useSession } from '../../hooks/session/useSession';
@@ -46,7 +46,7 @@ export function OutingSummaryCard({
       });
     }
     if (departureTimeMs && nowMs < Date.parse(outing.startAt)) {
-      return describeDeparture(departureTimeMs, wording);
+      return describeDepartureTime(departureTimeMs, wording);
     }
     return ownStatus === 'declined'
       ? t('outings.youDeclined')

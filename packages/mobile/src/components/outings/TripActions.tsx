@@ -8,6 +8,7 @@ import {
   type OutingResponse,
 } from '../../services/api/generatedApi';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectIsDenied } from '../../store/permissions/permissionsSlice';
 import { selectOutingShare } from '../../store/sharing/sharingSelectors';
 import { shareStopped } from '../../store/sharing/sharingSlice';
 import { AppText } from '../common/AppText';
@@ -30,8 +31,8 @@ export function TripActions({
   const dispatch = useAppDispatch();
   const ensurePermission = useEnsurePermission();
   const share = useAppSelector(state => selectOutingShare(state, outing.id));
-  const isLocationDenied = useAppSelector(
-    state => state.permissions.location === 'denied'
+  const isLocationDenied = useAppSelector(state =>
+    selectIsDenied(state, 'location')
   );
   const [declareArrival, arrival] = useDeclareArrivalMutation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);

@@ -24,11 +24,10 @@ import { travelModeChosen } from '../../store/departures/departuresSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { startTrip } from '../../store/sharing/sharingThunks';
 import { selectHasTransitTrip } from '../../store/transit/transitSelectors';
-import { Button } from '../common/Button';
-import { ErrorNotice } from '../common/ErrorNotice';
 import { ModalSheet } from '../common/ModalSheet';
 import { Notice } from '../common/Notice';
 import { Section } from '../common/Section';
+import { SubmitButton } from '../common/SubmitButton';
 import { UserPills } from '../contacts/UserPills';
 import { ItineraryPicker } from '../transit/ItineraryPicker';
 import { SharingWindowPicker } from './SharingWindowPicker';
@@ -89,15 +88,12 @@ export function StartTripSheet({
       title={t('sharing.startTrip')}
       onClose={onClose}
       footer={
-        <>
-          <ErrorNotice error={start.error} />
-          <Button
-            label={t('sharing.startSharing')}
-            isLoading={start.isRunning}
-            isDisabled={needsItinerary && !itinerary}
-            onPress={start.run}
-          />
-        </>
+        <SubmitButton
+          label={t('sharing.startSharing')}
+
+          isDisabled={needsItinerary && !itinerary}
+          action={start}
+        />
       }
     >
       <TravelModeSelector

@@ -1,16 +1,14 @@
 // A circle member, what became of the alert sent to them, and a button to call them.
-import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getDisplayName } from '../../helpers/users';
-import { useDialer } from '../../hooks/common/useDialer';
 import { useSession } from '../../hooks/session/useSession';
 import type { UserSummary } from '../../services/api/generatedApi';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
-import { IconButton } from '../common/IconButton';
+import { CallButton } from '../contacts/CallButton';
 
 interface DeliveryRowProps {
   user: UserSummary;
@@ -23,10 +21,8 @@ export function DeliveryRow({
   children,
 }: DeliveryRowProps): ReactElement {
   const { t } = useTranslation();
-  const openDialer = useDialer();
   const isOwnRow = useSession().userId === user.id;
   const name = isOwnRow ? t('common.you') : getDisplayName(user, t);
-  const { phone } = user;
   return (
     <View role="listitem" style={styles.row}>
       <Avatar user={user} />
@@ -36,14 +32,7 @@ export function DeliveryRow({
         </AppText>
         {children}
       </View>
-      {phone !== null && !isOwnRow && (
-        <IconButton
-          icon={Phone}
-          label={t('common.callUser', { name })}
-          variant="tinted"
-          onPress={() => openDialer(phone)}
-        />
-      )}
+      {user.phone !== null && !isOwnRow && <CallButton user={user} />}
     </View>
   );
 }

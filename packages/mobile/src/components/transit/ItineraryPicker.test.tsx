@@ -34,6 +34,15 @@ test('starts the trip on the selected itinerary', async () => {
   expect(app.store.getState().transit.trip.legs).toEqual(
     choices.itineraries[1].legs
   );
+});
+
+test('opens Transit trip once the trip has started', async () => {
+  const choices = buildItineraryChoices();
+  const app = await renderTransitMode(choices);
+
+  fireEvent.press(screen.getAllByRole('radio', { name: /1 transfer/ })[1]);
+  await pressControl(app, 'Start sharing');
+
   expect(app.navigationActions).toMatchObject([
     { payload: { name: 'TransitTrip' } },
   ]);

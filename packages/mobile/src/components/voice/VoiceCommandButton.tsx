@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useEnsurePermission } from '../../context/PermissionPromptContext';
 import { useAsyncAction } from '../../hooks/common/useAsyncAction';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectIsDenied } from '../../store/permissions/permissionsSlice';
 import { listenForCommand } from '../../store/voice/listeningThunks';
 import { cancelListening } from '../../store/voice/speechThunks';
 import { selectIsListening } from '../../store/voice/voiceSlice';
@@ -16,9 +17,7 @@ export function VoiceCommandButton(): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const ensurePermission = useEnsurePermission();
-  const isDenied = useAppSelector(
-    state => state.permissions.microphone === 'denied'
-  );
+  const isDenied = useAppSelector(state => selectIsDenied(state, 'microphone'));
   const isListening = useAppSelector(selectIsListening);
   const listening = useAsyncAction(async () => {
     if (await ensurePermission('microphone')) {

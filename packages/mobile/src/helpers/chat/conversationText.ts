@@ -1,4 +1,4 @@
-// Words a conversation's title, its members and who is typing.
+// Describes a conversation's title, its members and who is typing.
 
 import type { TFunction } from 'i18next';
 

@@ -8,7 +8,7 @@ import type {
 
 type Reactions = MessageResponse['reactions'];
 
-export interface ReactionGroup {
+interface ReactionGroup {
   emoji: ReactionEmoji;
   userIds: string[];
 }

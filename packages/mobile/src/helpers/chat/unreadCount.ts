@@ -1,4 +1,4 @@
-// Words an unread count, for a badge and for screen readers.
+// Describes an unread count, for a badge and for screen readers.
 
 import type { TFunction } from 'i18next';
 

@@ -1,4 +1,4 @@
-// Words a failed request for the user.
+// Describes a failed request for the user.
 import type { TFunction } from 'i18next';
 import type { ApiError } from '../../services/api/apiError';
 import type { Formatters } from './formatters';

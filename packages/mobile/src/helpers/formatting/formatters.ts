@@ -38,6 +38,13 @@ export interface Formatters {
   formatNameList(names: string[]): string;
 }
 
+/** What a pure function needs to build text that depends on the time. */
+export interface WordingContext {
+  t: TFunction;
+  formatters: Formatters;
+  nowMs: number;
+}
+
 export const METERS_PER_MILE = 1609.344;
 export const METERS_PER_FOOT = 0.3048;
 

@@ -6,8 +6,8 @@ import type {
   RoutePlanRequest,
 } from '../../services/api/generatedApi';
 import type { GeoPoint } from '../geo';
+import { getItem } from '../lists';
 import { parseRouteGeometry } from '../routeGeometry';
-import { getItem } from './offsetSearch';
 import { buildRouteLine, locateOffset, type RouteLine } from './routeLine';
 
 export type GuidedTravelMode = RoutePlanRequest['travelMode'];

@@ -1,4 +1,4 @@
-// Words manoeuvres, for the screen and for speech.
+// Describes manoeuvres, for the screen and for speech.
 
 import type { TFunction } from 'i18next';
 import type {
@@ -6,8 +6,8 @@ import type {
   ManoeuvreModifier,
   Units,
 } from '../../services/api/generatedApi';
+import { getItem } from '../lists';
 import type { GuidedRoute } from './guidedRoute';
-import { getItem } from './offsetSearch';
 import type { Prompt } from './prompts';
 import { locateOffset } from './routeLine';
 import { describeDistance } from './spokenMeasures';

@@ -1,5 +1,7 @@
 // Binary search in a list that is ordered by distance along a route.
 
+import { getItem } from '../lists';
+
 /** Returns the index of the first item beyond `offsetMeters`, or else of the last item. */
 export function findNextIndex(
   items: { offsetMeters: number }[],
@@ -36,14 +38,4 @@ export function findInterval<Item extends { offsetMeters: number }>(
       (offsetMeters - start.offsetMeters) /
       (end.offsetMeters - start.offsetMeters),
   };
-}
-
-export function getItem<Item>(items: readonly Item[], index: number): Item {
-  const item = items[index];
-  if (item === undefined) {
-    throw new RangeError(
-      `index ${index} is outside a list of length ${items.length}`
-    );
-  }
-  return item;
 }

@@ -1,12 +1,12 @@
 // Decides when a manoeuvre is announced: the faster the travel, the earlier.
 
+import { getItem } from '../lists';
 import type { GuidedRoute, GuidedTravelMode } from './guidedRoute';
-import { getItem } from './offsetSearch';
 
 /** In the order in which they fall due. Each is spoken at most once for a step. */
 const PROMPT_STAGES = ['continue', 'early', 'prepare', 'now'] as const;
 
-export type PromptStage = (typeof PROMPT_STAGES)[number];
+type PromptStage = (typeof PROMPT_STAGES)[number];
 
 export interface Prompt {
   stepIndex: number;

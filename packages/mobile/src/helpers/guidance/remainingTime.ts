@@ -1,11 +1,12 @@
 // The travel time from any offset to the end of the route.
 
 import type { RouteSegment } from '../../services/api/generatedApi';
-import { findInterval, getItem } from './offsetSearch';
+import { getItem } from '../lists';
+import { findInterval } from './offsetSearch';
 import type { RouteLine } from './routeLine';
 
 /** The remaining time at the start of the route and at the end of each segment. */
-export type TimeProfile = { offsetMeters: number; remainingSeconds: number }[];
+type TimeProfile = { offsetMeters: number; remainingSeconds: number }[];
 
 export function computeTotalSeconds(segments: RouteSegment[]): number {
   return segments.reduce((sum, segment) => sum + segment.durationSeconds, 0);

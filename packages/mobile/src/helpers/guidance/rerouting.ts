@@ -1,7 +1,7 @@
 // Decides when to ask for a new route.
 
+import { computeElapsedSeconds } from '../fixQuality';
 import { computeDistanceMeters, type LocationFix } from '../geo';
-import { computeElapsedSeconds } from './fixQuality';
 import { isAwayFromRoute, type RouteProgress } from './routeProgress';
 
 export interface RouteRequest {

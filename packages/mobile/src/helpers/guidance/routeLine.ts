@@ -2,7 +2,8 @@
 
 import CheapRuler from 'cheap-ruler';
 import { convertToGeoJsonPosition, type GeoPoint } from '../geo';
-import { findInterval, findNextIndex, getItem } from './offsetSearch';
+import { getItem } from '../lists';
+import { findInterval, findNextIndex } from './offsetSearch';
 
 export interface RouteLocation {
   point: GeoPoint;

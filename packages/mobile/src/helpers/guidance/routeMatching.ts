@@ -1,13 +1,13 @@
 // Finds where on the route a fix lies. Only the part that was reachable since the
 // last match is searched, so a route that crosses itself is followed in order.
 
-import type { LocationFix } from '../geo';
 import {
   computeElapsedSeconds,
   getReliableHeading,
   isStationary,
   isWithinError,
-} from './fixQuality';
+} from '../fixQuality';
+import type { LocationFix } from '../geo';
 import type { GuidedRoute, GuidedTravelMode } from './guidedRoute';
 import { isSameDirection, listProjections, type Projection } from './routeLine';
 

@@ -1,7 +1,9 @@
-import { buildLocationFix } from '../../../dev/factories/locations';
+import {
+  buildGridPoint,
+  buildLocationFix,
+} from '../../../dev/factories/locations';
 import {
   buildEastboundTrack,
-  buildGridPoint,
   buildRoutePlan,
   buildTrack,
   LEFT_TURN_WAYPOINTS,

@@ -1,12 +1,12 @@
 // The state transition of guidance: the previous progress and one fix in, the next progress out.
 
-import { computeDistanceMeters, type LocationFix } from '../geo';
 import {
   getReliableHeading,
   isOutlier,
   isTooInaccurate,
   isWithinError,
-} from './fixQuality';
+} from '../fixQuality';
+import { computeDistanceMeters, type LocationFix } from '../geo';
 import type { GuidedRoute, GuidedTravelMode } from './guidedRoute';
 import { findNextIndex } from './offsetSearch';
 import { findDuePrompt, type Prompt } from './prompts';

@@ -5,10 +5,10 @@ import type {
   TrafficLevel,
 } from '../../services/api/generatedApi';
 import type { GeoPoint } from '../geo';
-import { getItem } from './offsetSearch';
+import { getItem } from '../lists';
 import { sliceLine, type RouteLine } from './routeLine';
 
-export interface RouteStretch {
+interface RouteStretch {
   startPointIndex: number;
   endOffsetMeters: number;
   points: GeoPoint[];

@@ -1,10 +1,10 @@
-// Words a participant's place in a convoy: the lead, or the gap to the lead.
+// Describes a participant's role in a convoy: the lead, or the gap to the lead.
 
 import { MINUTE_MS } from '../../config/time';
 import type { OutingResponse } from '../../services/api/generatedApi';
+import type { WordingContext } from '../formatting/formatters';
 import { computeProgress } from './participantProgress';
 import { findParticipant } from './participants';
-import type { WordingContext } from './progressText';
 
 /** Returns undefined unless both the participant and a convoy's lead are on the way. */
 export function describeConvoyGap(

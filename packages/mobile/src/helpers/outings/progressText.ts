@@ -1,18 +1,11 @@
-// Words one participant's progress, and the headline of a whole outing.
-import type { TFunction } from 'i18next';
+// Describes one participant's progress, and the headline of a whole outing.
 import type { OutingResponse } from '../../services/api/generatedApi';
-import type { Formatters } from '../formatting/formatters';
+import type { WordingContext } from '../formatting/formatters';
 import {
   listProgressByArrival,
   type ParticipantProgress,
 } from './participantProgress';
 import { isAttending } from './participants';
-
-export interface WordingContext {
-  t: TFunction;
-  formatters: Formatters;
-  nowMs: number;
-}
 
 export function describeProgress(
   { phase, participant }: ParticipantProgress,

@@ -1,7 +1,7 @@
 import { buildOuting } from '../../../dev/factories/outings';
 import { buildTimestamp } from '../../../dev/factories/timestamps';
 import { buildWordingContext } from '../../../dev/factories/wording';
-import { describeDeparture, describeLateness } from './punctualityText';
+import { describeDepartureTime, describeLateness } from './punctualityText';
 
 jest.useFakeTimers({ now: new Date(2030, 0, 15, 12, 0) });
 
@@ -42,7 +42,7 @@ test.each([
 ])('a departure in %d minutes reads "%s"', (minutes, expected) => {
   const departureTimeMs = Date.parse(buildTimestamp(minutes));
 
-  expect(describeDeparture(departureTimeMs, buildWordingContext())).toBe(
+  expect(describeDepartureTime(departureTimeMs, buildWordingContext())).toBe(
     expected
   );
 });

@@ -1,10 +1,10 @@
-// Words when to leave for a meet-up, and how late a participant will be.
+// Describes when to leave for a meet-up, and how late a participant will be.
 
 import { MINUTE_MS, SECOND_MS } from '../../config/time';
 import type { OutingResponse } from '../../services/api/generatedApi';
-import type { WordingContext } from './progressText';
+import type { WordingContext } from '../formatting/formatters';
 
-export function describeDeparture(
+export function describeDepartureTime(
   departureTimeMs: number,
   { t, formatters, nowMs }: WordingContext
 ): string {

@@ -7,7 +7,7 @@ import type {
 } from '../../services/api/generatedApi';
 import { deduplicateUsers } from '../users';
 
-export interface AudienceOptions {
+interface AudienceOptions {
   candidates: UserSummary[];
   defaultIds: string[];
 }

@@ -1,4 +1,4 @@
-// Words who sees the user's location, and until when.
+// Describes who sees the user's location, and until when.
 import type { TFunction } from 'i18next';
 import type { OwnShareResponse } from '../../services/api/generatedApi';
 import type { Formatters } from '../formatting/formatters';

@@ -1,7 +1,7 @@
-// Words the outcome and the location of an SOS, and the SMS that stands in for one.
+// Describes the outcome and the location of an SOS, and the SMS that stands in for one.
 import type { TFunction } from 'i18next';
 import type { SosLocation, SosResponse } from '../../services/api/generatedApi';
-import type { WordingContext } from '../outings/progressText';
+import type { WordingContext } from '../formatting/formatters';
 import { isSosShareOpen } from './sosEvents';
 
 const COORDINATE_FRACTION_DIGITS = 5;

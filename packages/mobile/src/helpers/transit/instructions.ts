@@ -1,4 +1,4 @@
-// Words what the rider does next, for the screen and the lock screen.
+// Describes what the rider does next, for the screen and the lock screen.
 
 import type { TFunction } from 'i18next';
 import type { RideLeg } from '../../services/api/generatedApi';
@@ -12,10 +12,9 @@ import {
 } from './progress';
 import { listRides, type TransitTrip } from './transitTrip';
 
-export type InstructionType =
-  'walk' | 'wait' | 'ride' | 'alightNext' | 'alightNow';
+type InstructionType = 'walk' | 'wait' | 'ride' | 'alightNext' | 'alightNow';
 
-export interface TransitInstruction {
+interface TransitInstruction {
   type: InstructionType;
   placeName: string;
   detail: string;
@@ -82,7 +81,7 @@ export function buildInstruction(
   };
 }
 
-export function summariseProgress(
+export function summarizeProgress(
   trip: TransitTrip,
   progress: TransitProgress,
   t: TFunction,

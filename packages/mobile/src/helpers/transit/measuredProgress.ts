@@ -23,7 +23,7 @@ import {
 } from './rideLocation';
 import { enterNextLeg } from './timetableProgress';
 
-export interface Observation extends GeoPoint {
+interface Observation extends GeoPoint {
   timeMs: number;
   isAtVehicleSpeed: boolean;
   /** Null after a gap, in which the rider may have completed whole legs. */
@@ -203,10 +203,10 @@ export function measureProgress(
   if (countRemainingStops(leg, stopIndex) > 0) {
     return measureRide(leg, legIndex, stopIndex, observation);
   }
-  const isPullingIn =
+  const isApproachingStop =
     observation.isAtVehicleSpeed &&
     isAtStop(observation, getAlightingStop(leg));
-  return isPullingIn || legIndex === legs.length - 1
+  return isApproachingStop || legIndex === legs.length - 1
     ? progress
     : measureOnFoot(legs, enterNextLeg(legs, progress), observation);
 }

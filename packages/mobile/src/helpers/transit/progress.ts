@@ -5,8 +5,9 @@ import type {
   RideLeg,
   RideStop,
 } from '../../services/api/generatedApi';
+import { getItem } from '../lists';
 
-export type Disruption = 'missedConnection' | 'missedStop' | 'offRoute';
+type Disruption = 'missedConnection' | 'missedStop' | 'offRoute';
 
 export interface TransitProgress {
   legIndex: number;
@@ -17,20 +18,12 @@ export interface TransitProgress {
   disruption: Disruption | null;
 }
 
-function getElement<Element>(elements: Element[], index: number): Element {
-  const element = elements[index];
-  if (element === undefined) {
-    throw new RangeError(`index is ${index}; length is ${elements.length}`);
-  }
-  return element;
-}
-
 export function getLeg(legs: ItineraryLeg[], legIndex: number): ItineraryLeg {
-  return getElement(legs, legIndex);
+  return getItem(legs, legIndex);
 }
 
 export function getStop(ride: RideLeg, stopIndex: number): RideStop {
-  return getElement(ride.stops, stopIndex);
+  return getItem(ride.stops, stopIndex);
 }
 
 export function getAlightingStop(ride: RideLeg): RideStop {

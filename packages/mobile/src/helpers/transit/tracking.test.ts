@@ -1,10 +1,12 @@
 import {
-  buildGridPoint,
   buildItinerary,
   buildRideLeg,
   GRID_POINTS,
 } from '../../../dev/factories/itineraries';
-import { buildLocationFix } from '../../../dev/factories/locations';
+import {
+  buildGridPoint,
+  buildLocationFix,
+} from '../../../dev/factories/locations';
 import { MINUTE_MS } from '../../config/time';
 import { computeDistanceMeters } from '../geo';
 import { estimateArrivalTimeMs } from './timetableProgress';

@@ -2,7 +2,8 @@
 
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../config/time';
 import type { ItineraryLeg } from '../../services/api/generatedApi';
-import { computeDistanceMeters, type LocationFix } from '../geo';
+import { computeMinSpeedMps, isOutlier, isTooInaccurate } from '../fixQuality';
+import type { LocationFix } from '../geo';
 import { measureProgress } from './measuredProgress';
 import { countRemainingStops, getLeg, type TransitProgress } from './progress';
 import { isAtStop } from './rideLocation';
@@ -20,8 +21,6 @@ export interface TransitTracking {
   atDestinationSinceMs: number | null;
 }
 
-const MAX_ACCURACY_METERS = 100;
-const MAX_SPEED_MPS = 100;
 /** Faster than someone who runs for a bus. */
 const MIN_VEHICLE_SPEED_MPS = 4;
 const GPS_TIMEOUT_MS = 30 * SECOND_MS;
@@ -50,16 +49,6 @@ function findRecentFix(
     lastFix !== null &&
     Math.abs(timeMs - lastFix.timestampMs) <= GPS_TIMEOUT_MS;
   return isRecent ? lastFix : null;
-}
-
-/** The least speed that explains both fixes, given their accuracy. */
-function computeMinSpeedMps(from: LocationFix, to: LocationFix): number {
-  const meters =
-    computeDistanceMeters(from, to) - from.accuracyM - to.accuracyM;
-  return (
-    meters /
-    Math.max(1, Math.abs(to.timestampMs - from.timestampMs) / SECOND_MS)
-  );
 }
 
 /** Keeps the identity of a progress, so that most fixes cause no render and no write. */
@@ -95,10 +84,10 @@ export function applyFix(
   fix: LocationFix
 ): TransitTracking {
   const recentFix = findRecentFix(tracking, fix.timestampMs);
-  const minSpeedMps = recentFix ? computeMinSpeedMps(recentFix, fix) : 0;
-  if (fix.accuracyM > MAX_ACCURACY_METERS || minSpeedMps > MAX_SPEED_MPS) {
+  if (isTooInaccurate(fix) || (recentFix && isOutlier(fix, recentFix))) {
     return tracking;
   }
+  const minSpeedMps = recentFix ? computeMinSpeedMps(fix, recentFix) : 0;
   const measured = measureProgress(legs, tracking.measured, {
     lat: fix.lat,
     lng: fix.lng,

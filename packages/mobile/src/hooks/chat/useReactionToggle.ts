@@ -5,7 +5,7 @@ import type {
   MessageResponse,
   ReactionEmoji,
 } from '../../services/api/generatedApi';
-import { queueReaction } from '../../store/chat/outboxSlice';
+import { queueReaction } from '../../store/chat/outboxThunks';
 import { useAppDispatch } from '../../store/hooks';
 import { useSession } from '../session/useSession';
 

@@ -11,7 +11,7 @@ import {
   threadClosed,
   threadOpened,
 } from '../../store/chat/chatSlice';
-import { queueReadMarker } from '../../store/chat/outboxSlice';
+import { queueReadMarker } from '../../store/chat/outboxThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { useSession } from '../session/useSession';
 

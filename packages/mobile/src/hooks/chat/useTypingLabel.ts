@@ -1,4 +1,4 @@
-// Words who is typing in a conversation, and nothing when nobody is.
+// Describes who is typing in a conversation, and nothing when nobody is.
 
 import { useTranslation } from 'react-i18next';
 

@@ -1,4 +1,4 @@
-// Words any failure for the user.
+// Describes any failure for the user.
 import { useTranslation } from 'react-i18next';
 import { describeApiError } from '../../helpers/formatting/describeError';
 import { isApiError } from '../../services/api/apiError';

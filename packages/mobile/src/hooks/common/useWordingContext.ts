@@ -1,6 +1,6 @@
-// What a pure function needs to word something that depends on the time.
+// What a pure function needs to build text that depends on the time.
 import { useTranslation } from 'react-i18next';
-import type { WordingContext } from '../../helpers/outings/progressText';
+import type { WordingContext } from '../../helpers/formatting/formatters';
 import { useFormatters } from './useFormatters';
 import { useServerTime } from './useServerTime';
 

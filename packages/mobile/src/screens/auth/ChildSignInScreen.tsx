@@ -3,10 +3,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../components/common/AppText';
-import { Button } from '../../components/common/Button';
-import { CodeField } from '../../components/common/CodeField';
-import { ScreenLayout } from '../../components/common/ScreenLayout';
+import { CodeEntryLayout } from '../../components/common/CodeEntryLayout';
 import { useDevice } from '../../context/DeviceContext';
 import { useEnsurePermission } from '../../context/PermissionPromptContext';
 import { useAsyncAction } from '../../hooks/common/useAsyncAction';
@@ -42,33 +39,23 @@ export function ChildSignInScreen({
   });
   const errorMessage = useErrorMessage(submission.error);
   const isCodeRefused = hasErrorCode(submission.error, 'invalid_code');
-  const isEmpty = code.trim() === '';
 
   return (
-    <ScreenLayout
+    <CodeEntryLayout
       title={t('auth.child.title')}
+      hint={t('auth.child.hint')}
+      field={{
+        label: t('auth.child.code'),
+        value: code,
+        errorMessage: isCodeRefused
+          ? t('auth.child.codeRefused')
+          : errorMessage,
+        onChangeText: setCode,
+      }}
+      submitLabel={t('common.continue')}
+      isSubmitting={submission.isRunning}
+      onSubmit={submission.run}
       onBack={navigation.goBack}
-      footer={
-        <Button
-          label={t('common.continue')}
-          isDisabled={isEmpty}
-          isLoading={submission.isRunning}
-          onPress={submission.run}
-        />
-      }
-    >
-      <AppText color="secondaryText">{t('auth.child.hint')}</AppText>
-      <CodeField
-        label={t('auth.child.code')}
-        value={code}
-        error={submission.error}
-        errorMessage={
-          isCodeRefused ? t('auth.child.codeRefused') : errorMessage
-        }
-        autoFocus
-        onChangeText={setCode}
-        onSubmitEditing={() => !isEmpty && submission.run()}
-      />
-    </ScreenLayout>
+    />
   );
 }

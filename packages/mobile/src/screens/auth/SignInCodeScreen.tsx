@@ -1,14 +1,13 @@
 // Takes the emailed code and opens the session.
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
-import { CodeField } from '../../components/common/CodeField';
+import { CodeEntryLayout } from '../../components/common/CodeEntryLayout';
 import { ErrorNotice } from '../../components/common/ErrorNotice';
-import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { useDevice } from '../../context/DeviceContext';
 import { useSignInCodeRequest } from '../../hooks/auth/useSignInCodeRequest';
 import { useAsyncAction } from '../../hooks/common/useAsyncAction';
+import { useErrorMessage } from '../../hooks/common/useErrorMessage';
 import { useRequestId } from '../../hooks/common/useRequestId';
 import type { ScreenProps } from '../../navigation/routeParams';
 import { useSignInWithEmailMutation } from '../../services/api/generatedApi';
@@ -42,32 +41,25 @@ export function SignInCodeScreen({
     setCode('');
     showBanner({ title: t('auth.codeResent') });
   });
-  const isEmpty = code.trim() === '';
+  const errorMessage = useErrorMessage(submission.error);
 
   return (
-    <ScreenLayout
+    <CodeEntryLayout
       title={t('auth.checkEmail')}
+      hint={t('auth.codeSent', { email })}
+      field={{
+        label: t('auth.code'),
+        value: code,
+        errorMessage,
+        autoComplete: 'one-time-code',
+        inputMode: 'numeric',
+        onChangeText: setCode,
+      }}
+      submitLabel={t('common.continue')}
+      isSubmitting={submission.isRunning}
+      onSubmit={submission.run}
       onBack={navigation.goBack}
-      footer={
-        <Button
-          label={t('common.continue')}
-          isDisabled={isEmpty}
-          isLoading={submission.isRunning}
-          onPress={submission.run}
-        />
-      }
     >
-      <AppText color="secondaryText">{t('auth.codeSent', { email })}</AppText>
-      <CodeField
-        label={t('auth.code')}
-        value={code}
-        error={submission.error}
-        autoFocus
-        autoComplete="one-time-code"
-        inputMode="numeric"
-        onChangeText={setCode}
-        onSubmitEditing={() => !isEmpty && submission.run()}
-      />
       <Button
         label={t('auth.resendCode')}
         variant="plain"
@@ -75,6 +67,6 @@ export function SignInCodeScreen({
         onPress={resend.run}
       />
       <ErrorNotice error={resend.error} />
-    </ScreenLayout>
+    </CodeEntryLayout>
   );
 }

@@ -14,7 +14,7 @@ import { useAsyncAction } from '../../hooks/common/useAsyncAction';
 import type { ScreenProps } from '../../navigation/routeParams';
 import { hasErrorCode } from '../../services/api/apiError';
 
-/** Only catches typing slips: the server decides what an address is. */
+/** Only catches typos: the server decides what an address is. */
 const EMAIL_PATTERN = /^\S+@\S+\.\S+$/;
 
 export function SignInScreen({

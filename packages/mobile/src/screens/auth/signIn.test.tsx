@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildProfile } from '../../../dev/factories/users';
 import { pressControl } from '../../../dev/testing/pressControl';
 import { renderScreen } from '../../../dev/testing/renderScreen';
+import { typeText } from '../../../dev/testing/typeText';
 import { ProfileSetupScreen } from './ProfileSetupScreen';
 import { SignInCodeScreen } from './SignInCodeScreen';
 import { SignInScreen } from './SignInScreen';
@@ -9,7 +10,7 @@ import { SignInScreen } from './SignInScreen';
 describe('the email address', () => {
   test('without a domain shows an error and sends nothing', async () => {
     const app = await renderScreen(SignInScreen, { profile: null });
-    fireEvent.changeText(screen.getByLabelText('Email address'), 'amira');
+    await typeText(app, 'Email address', 'amira');
 
     await pressControl(app, 'Send code');
 
@@ -24,10 +25,7 @@ describe('the email address', () => {
     app.http.refuseRequests('requestSignInCode', 429, 'rate_limited', {
       retryAfterSeconds: 600,
     });
-    fireEvent.changeText(
-      screen.getByLabelText('Email address'),
-      'amira@example.com'
-    );
+    await typeText(app, 'Email address', 'amira@example.com');
 
     await pressControl(app, 'Send code');
 
@@ -48,7 +46,7 @@ describe('the code', () => {
       signInWithEmail: { token: 'new-token', profile: buildProfile() },
     };
     const app = await renderScreen(SignInCodeScreen, { ...options, responses });
-    fireEvent.changeText(screen.getByLabelText('6-digit code'), '123456');
+    await typeText(app, '6-digit code', '123456');
 
     await pressControl(app, 'Continue');
 
@@ -58,7 +56,7 @@ describe('the code', () => {
   test('stays in the field, with the reason, when it is wrong', async () => {
     const app = await renderScreen(SignInCodeScreen, options);
     app.http.refuseRequests('signInWithEmail', 400, 'invalid_code');
-    fireEvent.changeText(screen.getByLabelText('6-digit code'), '123456');
+    await typeText(app, '6-digit code', '123456');
 
     await pressControl(app, 'Continue');
 
@@ -80,7 +78,7 @@ describe('Profile setup', () => {
     ['41-character', 'a'.repeat(41), /at most 40/],
   ])('refuses a %s name', async (_description, name, expectedMessage) => {
     const app = await renderProfileSetup();
-    fireEvent.changeText(screen.getByLabelText('Your name'), name);
+    await typeText(app, 'Your name', name);
 
     await pressControl(app, 'Continue');
 
@@ -89,11 +87,8 @@ describe('Profile setup', () => {
 
   test("sends the phone's country with a local number", async () => {
     const app = await renderProfileSetup();
-    fireEvent.changeText(screen.getByLabelText('Your name'), 'Amira');
-    fireEvent.changeText(
-      screen.getByLabelText('Phone (optional)'),
-      '20 123 456'
-    );
+    await typeText(app, 'Your name', 'Amira');
+    await typeText(app, 'Phone (optional)', '20 123 456');
 
     await pressControl(app, 'Continue');
 

@@ -218,7 +218,7 @@ describe('reading', () => {
 
   test('nothing is marked read while the app is in the background', async () => {
     const app = await renderThread();
-    await app.runAndWait(() => app.device.appLifecycle.setForeground(false));
+    await app.setForeground(false);
 
     await app.sendEvents(
       buildMessageEvent({ id: 'message-2', sentAt: buildTimestamp() })

@@ -7,11 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 
 import { AppText } from '../../components/common/AppText';
-import { Button } from '../../components/common/Button';
 import { DiscardGuard } from '../../components/common/DiscardGuard';
-import { ErrorNotice } from '../../components/common/ErrorNotice';
 import { FormField } from '../../components/common/FormField';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
+import { SubmitButton } from '../../components/common/SubmitButton';
 import { MAX_CHILD_AGE_YEARS, MAX_NAME_LENGTH } from '../../config/limits';
 import { buildRequiredTextSchema } from '../../helpers/fieldSchemas';
 import { parseYear } from '../../helpers/years';
@@ -69,14 +68,10 @@ export function AddChildScreen({
       title={t('circles.children.add')}
       onBack={navigation.goBack}
       footer={
-        <>
-          <ErrorNotice error={submission.error} />
-          <Button
-            label={t('circles.children.getCode')}
-            isLoading={submission.isRunning}
-            onPress={submission.run}
-          />
-        </>
+        <SubmitButton
+          label={t('circles.children.getCode')}
+          action={submission}
+        />
       }
     >
       <DiscardGuard

@@ -80,7 +80,7 @@ describe('a member', () => {
 
     await pressControl(app, 'Call Karim');
 
-    expect(app.device.links.dialledNumbers).toEqual(['+33639980102']);
+    expect(app.device.links.dialedNumbers).toEqual(['+33639980102']);
   });
 
   test('without a number gets an explanation instead of a call', async () => {

@@ -2,12 +2,12 @@
 import Check from 'lucide-react-native/icons/check';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
-import { CodeField } from '../../components/common/CodeField';
+import { CodeEntryLayout } from '../../components/common/CodeEntryLayout';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { useEnsurePermission } from '../../context/PermissionPromptContext';
+import { useErrorMessage } from '../../hooks/common/useErrorMessage';
 import type { ScreenProps } from '../../navigation/routeParams';
 import { useRedeemInviteCodeMutation } from '../../services/api/generatedApi';
 
@@ -20,7 +20,7 @@ export function EnterCodeScreen({
   const [redeemCode, { data: redemption, error, isLoading }] =
     useRedeemInviteCodeMutation();
   const [code, setCode] = useState(route.params?.code ?? '');
-  const isEmpty = code.trim() === '';
+  const errorMessage = useErrorMessage(error);
 
   useEffect(() => {
     if (redemption?.outcome === 'circle_join_requested') {
@@ -42,27 +42,19 @@ export function EnterCodeScreen({
     );
   }
   return (
-    <ScreenLayout
+    <CodeEntryLayout
       title={t('contacts.enterCode')}
+      hint={t('contacts.enterCodeHint')}
+      field={{
+        label: t('contacts.code'),
+        value: code,
+        errorMessage,
+        onChangeText: setCode,
+      }}
+      submitLabel={t('contacts.sendRequest')}
+      isSubmitting={isLoading}
+      onSubmit={() => redeemCode({ code })}
       onBack={navigation.goBack}
-      footer={
-        <Button
-          label={t('contacts.sendRequest')}
-          isDisabled={isEmpty}
-          isLoading={isLoading}
-          onPress={() => redeemCode({ code })}
-        />
-      }
-    >
-      <AppText color="secondaryText">{t('contacts.enterCodeHint')}</AppText>
-      <CodeField
-        label={t('contacts.code')}
-        value={code}
-        error={error}
-        autoFocus={isEmpty}
-        onChangeText={setCode}
-        onSubmitEditing={() => !isEmpty && redeemCode({ code })}
-      />
-    </ScreenLayout>
+    />
   );
 }

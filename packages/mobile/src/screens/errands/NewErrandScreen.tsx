@@ -5,13 +5,12 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '../../components/common/Button';
 import { ChoicePills } from '../../components/common/ChoicePills';
 import { DiscardGuard } from '../../components/common/DiscardGuard';
-import { ErrorNotice } from '../../components/common/ErrorNotice';
 import { FormField } from '../../components/common/FormField';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { Section } from '../../components/common/Section';
+import { SubmitButton } from '../../components/common/SubmitButton';
 import { DueTimeRows } from '../../components/errands/DueTimeRows';
 import { useErrandForm } from '../../hooks/errands/useErrandForm';
 import type { ScreenProps } from '../../navigation/routeParams';
@@ -31,16 +30,7 @@ export function NewErrandScreen({
     <ScreenLayout
       title={t('errands.new')}
       onBack={navigation.goBack}
-      footer={
-        <>
-          <ErrorNotice error={submission.error} />
-          <Button
-            label={t('errands.send')}
-            isLoading={submission.isRunning}
-            onPress={submission.run}
-          />
-        </>
-      }
+      footer={<SubmitButton label={t('errands.send')} action={submission} />}
     >
       <DiscardGuard hasUnsavedChanges={hasUnsavedChanges} />
       <FormField

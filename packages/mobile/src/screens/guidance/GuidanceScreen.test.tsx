@@ -161,7 +161,7 @@ describe('road reports', () => {
     return app;
   }
 
-  test('one tap files a report at the place where the picker was opened', async () => {
+  test('one tap files a report at the point where the picker was opened', async () => {
     const app = await renderDrive({
       responses: { fileReport: buildRouteReport() },
     });
@@ -173,6 +173,17 @@ describe('road reports', () => {
     expect(app.http.listRequests('fileReport')).toMatchObject([
       { body: { type: 'police', lng: 10, heading: 90 } },
     ]);
+  });
+
+  test('a filed report is confirmed', async () => {
+    const app = await renderDrive({
+      responses: { fileReport: buildRouteReport() },
+    });
+    await pressControl(app, 'Report');
+    await followTrack(app, buildEastboundTrack(0, 40));
+
+    await pressControl(app, 'Police');
+
     expect(screen.getByText('Police reported. Thank you.')).toBeVisible();
   });
 

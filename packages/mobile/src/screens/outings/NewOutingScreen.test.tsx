@@ -4,6 +4,7 @@ import { buildUserSummary, OTHER_USER } from '../../../dev/factories/users';
 import { installBackButton } from '../../../dev/testing/backButton';
 import { pressControl } from '../../../dev/testing/pressControl';
 import { renderScreen } from '../../../dev/testing/renderScreen';
+import { typeText } from '../../../dev/testing/typeText';
 import { NewOutingScreen } from './NewOutingScreen';
 
 const PLACE = {
@@ -19,9 +20,7 @@ async function renderFormWithDestination(responses = {}) {
   const app = await renderScreen(NewOutingScreen, {
     responses: { searchPlaces: [PLACE], ...responses },
   });
-  await app.runAndWait(() =>
-    fireEvent.changeText(screen.getByLabelText('Search for a place'), 'lake')
-  );
+  await typeText(app, 'Search for a place', 'lake');
   await pressControl(app, 'Lake Park');
   return app;
 }

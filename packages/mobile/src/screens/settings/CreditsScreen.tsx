@@ -14,7 +14,7 @@ import { useAsyncAction } from '../../hooks/common/useAsyncAction';
 import type { ScreenProps } from '../../navigation/routeParams';
 import { useGetRegionQuery } from '../../services/api/generatedApi';
 
-const OPENSTREETMAP_LICENCE_URL = 'https://www.openstreetmap.org/copyright';
+const OPENSTREETMAP_LICENSE_URL = 'https://www.openstreetmap.org/copyright';
 const BASE_MAP_PROVIDER = Platform.OS === 'ios' ? 'Apple' : 'Google';
 
 export function CreditsScreen({
@@ -23,22 +23,22 @@ export function CreditsScreen({
   const { t } = useTranslation();
   const { links } = useDevice();
   const publishers = useGetRegionQuery().data?.timetablePublishers ?? [];
-  const licenceOpening = useAsyncAction(() =>
-    links.openWebPage(OPENSTREETMAP_LICENCE_URL)
+  const licenseOpening = useAsyncAction(() =>
+    links.openWebPage(OPENSTREETMAP_LICENSE_URL)
   );
   return (
     <ScreenLayout
       title={t('settings.credits.title')}
       onBack={navigation.goBack}
     >
-      <ErrorNotice error={licenceOpening.error} />
+      <ErrorNotice error={licenseOpening.error} />
       <RowGroup>
         <ListRow
           role="link"
           icon={Route}
           title={t('settings.credits.routes')}
           subtitle={t('settings.credits.openStreetMap')}
-          onPress={licenceOpening.run}
+          onPress={licenseOpening.run}
         />
         {publishers.length > 0 && (
           <ListRow

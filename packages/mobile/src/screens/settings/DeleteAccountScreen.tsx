@@ -1,4 +1,4 @@
-// Deletes the account once the user has typed the confirmation word. A parent settles each child first.
+// Deletes the account once the user has typed the confirmation word. A parent first reassigns or deletes each child.
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import UserX from 'lucide-react-native/icons/user-x';
 import Users from 'lucide-react-native/icons/users';

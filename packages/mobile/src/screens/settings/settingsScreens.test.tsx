@@ -75,7 +75,7 @@ describe('AccountSettingsScreen', () => {
 });
 
 describe('EditProfileScreen', () => {
-  test('saves a new name and goes back', async () => {
+  test('saves a new name', async () => {
     const app = await renderScreen(EditProfileScreen, {
       responses: { updateProfile: buildProfile({ displayName: 'Mira' }) },
     });
@@ -86,6 +86,16 @@ describe('EditProfileScreen', () => {
     expect(app.http.listRequests('updateProfile')).toMatchObject([
       { body: { displayName: 'Mira' } },
     ]);
+  });
+
+  test('goes back after saving', async () => {
+    const app = await renderScreen(EditProfileScreen, {
+      responses: { updateProfile: buildProfile({ displayName: 'Mira' }) },
+    });
+
+    await typeText(app, 'Your name', 'Mira');
+    await pressControl(app, 'Save');
+
     expect(app.navigationActions).toMatchObject([{ type: 'GO_BACK' }]);
   });
 });

@@ -1,12 +1,11 @@
 // Test SOS: sends a delivery check, lists each member's result, and shows this phone's own settings.
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/common/AppText';
-import { Button } from '../../components/common/Button';
-import { ErrorNotice } from '../../components/common/ErrorNotice';
 import { QueryState } from '../../components/common/QueryState';
 import { RowCard } from '../../components/common/RowCard';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { Section } from '../../components/common/Section';
+import { SubmitButton } from '../../components/common/SubmitButton';
 import { PermissionNotice } from '../../components/permissions/PermissionNotice';
 import { DeliveryCheckResultRow } from '../../components/sos/DeliveryCheckResultRow';
 import { QuietModeRow } from '../../components/sos/QuietModeRow';
@@ -36,16 +35,7 @@ export function SosDeliveryCheckScreen({
     <ScreenLayout
       title={t('sos.check.title')}
       onBack={navigation.goBack}
-      footer={
-        <>
-          <ErrorNotice error={submission.error} />
-          <Button
-            label={t('sos.check.send')}
-            isLoading={submission.isRunning}
-            onPress={submission.run}
-          />
-        </>
-      }
+      footer={<SubmitButton label={t('sos.check.send')} action={submission} />}
     >
       <AppText color="secondaryText">{t('sos.check.hint')}</AppText>
       <QueryState query={checkQuery}>

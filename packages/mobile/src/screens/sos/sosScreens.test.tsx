@@ -15,6 +15,7 @@ import { renderScreen } from '../../../dev/testing/renderScreen';
 import type { AppOptions } from '../../../dev/testing/startApp';
 import type { TestApp } from '../../../dev/testing/TestApp';
 import { SECOND_MS } from '../../config/time';
+import { isolateLeftToRightText } from '../../helpers/formatting/bidirectionalText';
 import type {
   SosDeliveryCheckResultResponse,
   SosResponse,
@@ -71,9 +72,18 @@ describe('SosScreen', () => {
 
       await pressControl(app, /emergency number/);
 
-      expect(app.device.links.dialledNumbers).toEqual([expectedNumber]);
+      expect(app.device.links.dialedNumbers).toEqual([expectedNumber]);
     }
   );
+
+  test('shows the emergency number on a device that cannot call', async () => {
+    const app = await renderSosScreen();
+    app.device.links.hasTelephony = false;
+
+    await pressControl(app, /emergency number/);
+
+    expect(screen.getByText(isolateLeftToRightText('999'))).toBeOnTheScreen();
+  });
 
   test('drafts an SMS with the location to the circle, offline too', async () => {
     const app = await renderSosScreen();
@@ -131,7 +141,7 @@ describe('SosScreen', () => {
 
     await pressControl(app, 'Call Karim');
 
-    expect(app.device.links.dialledNumbers).toEqual([MEMBER.phone]);
+    expect(app.device.links.dialedNumbers).toEqual([MEMBER.phone]);
   });
 
   test('offers a new SOS once the share has expired', async () => {

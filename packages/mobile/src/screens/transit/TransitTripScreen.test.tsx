@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import {
-  buildGridPoint,
   buildItineraryChoices,
   buildTransitShare,
   GRID_POINTS,
 } from '../../../dev/factories/itineraries';
+import { buildGridPoint } from '../../../dev/factories/locations';
 import { pressControl } from '../../../dev/testing/pressControl';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import {
@@ -24,12 +24,19 @@ async function renderTrip({ device, responses } = {}) {
   return app;
 }
 
-test('shows the next stop and the stops remaining', async () => {
+test('shows the next stop', async () => {
   const app = await renderTrip();
 
   await travelThrough(app, B);
 
   expect(screen.getByRole('heading', { name: 'Stop C' })).toBeOnTheScreen();
+});
+
+test('shows the stops remaining', async () => {
+  const app = await renderTrip();
+
+  await travelThrough(app, B);
+
   expect(screen.getByText('Bus 1 · 2 stops to Stop D')).toBeOnTheScreen();
 });
 

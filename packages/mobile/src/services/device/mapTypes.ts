@@ -43,8 +43,6 @@ export interface MapPolylineProps {
   color: string;
   width: number;
   isDashed?: boolean;
-  /** Apple Maps ignores it and draws the last updated line on top. */
-  zIndex?: number;
 }
 
 export interface MapComponents {

@@ -1,7 +1,7 @@
 // Spoken guidance and alerts, through react-native-tts.
 
 import Tts from 'react-native-tts';
-import { createSerialQueue } from './serialQueue';
+import { createSerialQueue } from '../../helpers/serialQueue';
 import { SPEECH_LANGUAGE_TAGS } from './speechLanguages';
 import type { CrashReporter, Speech } from './types';
 

@@ -3,7 +3,7 @@
 import Voice, { type SpeechErrorEvent } from '@react-native-voice/voice';
 import { Platform } from 'react-native';
 import type { Locale } from '../../config/locales';
-import { createSerialQueue } from './serialQueue';
+import { createSerialQueue } from '../../helpers/serialQueue';
 import { SPEECH_LANGUAGE_TAGS } from './speechLanguages';
 import type { VoiceRecognition } from './types';
 

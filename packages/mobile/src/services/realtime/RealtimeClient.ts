@@ -3,7 +3,7 @@ import { createEmitter } from '../../helpers/emitter';
 import type { ClientEvent, ServerEvent } from '../api/generatedApi';
 import type { Socket, SocketFactory, Unsubscribe } from '../device/types';
 
-export type DisconnectReason = 'lost' | 'unauthenticated';
+type DisconnectReason = 'lost' | 'unauthenticated';
 
 const UNAUTHENTICATED_CLOSE_CODE = 4401;
 export const HEARTBEAT_INTERVAL_MS = 25_000;

@@ -7,12 +7,6 @@ function receiveOwnShares(app, shares) {
   return app.sendEvents({ type: 'resource.changed', resources: ['shares'] });
 }
 
-function setForeground(app, isForeground) {
-  return app.runAndWait(() =>
-    app.device.appLifecycle.setForeground(isForeground)
-  );
-}
-
 // Only Android has a foreground service.
 beforeAll(() => {
   jest.replaceProperty(Platform, 'OS', 'android');
@@ -30,7 +24,7 @@ test('keeps the service and the GPS running on a locked phone', async () => {
     responses: { listOwnShares: [buildOwnShare()] },
   });
 
-  await setForeground(app, false);
+  await app.setForeground(false);
 
   expect(app.device.foregroundService.runningService).toMatchObject({
     usesLocation: true,
@@ -70,11 +64,11 @@ test('starts no location service without the location permission', async () => {
 
 test('repeats a start that Android refused once the app is visible', async () => {
   const app = await startApp();
-  await setForeground(app, false);
+  await app.setForeground(false);
   await receiveOwnShares(app, [buildOwnShare()]);
   expect(app.device.crashReporter.errors.splice(0)).toHaveLength(1);
 
-  await setForeground(app, true);
+  await app.setForeground(true);
 
   expect(app.device.foregroundService.runningService).not.toBeNull();
 });

@@ -19,7 +19,7 @@ import {
   travelThrough,
 } from '../../../dev/testing/transitRides';
 import { MINUTE_MS } from '../../config/time';
-import { queueMessage } from '../chat/outboxSlice';
+import { queueMessage } from '../chat/outboxThunks';
 import { guidanceEnded } from '../guidance/guidanceSlice';
 import { signedOut } from '../session/sessionSlice';
 import { settingsChanged } from '../settings/settingsSlice';

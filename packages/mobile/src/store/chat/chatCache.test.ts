@@ -59,9 +59,7 @@ function getUnreadCount(app: TestApp) {
 }
 
 function openThread(app: TestApp) {
-  return app.runAndWait(() =>
-    app.store.dispatch(threadApi.endpoints.getThread.initiate(CONVERSATION_ID))
-  );
+  return app.dispatch(threadApi.endpoints.getThread.initiate(CONVERSATION_ID));
 }
 
 function listThreadMessages(app: TestApp) {
@@ -255,7 +253,7 @@ describe('the offline copy', () => {
   test('is erased on sign-out', async () => {
     const app = await startWithMessages(buildMessage());
 
-    await app.runAndWait(() => app.store.dispatch(signedOut()));
+    await app.dispatch(signedOut());
     await app.restartApp();
 
     expect(getOfflinePage(app)).toBeUndefined();

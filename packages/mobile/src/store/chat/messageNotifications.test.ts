@@ -95,7 +95,7 @@ test('a newer message replaces the notification of its conversation', async () =
 test('opening the thread removes its notification', async () => {
   const app = await startApp({ socketEvents: [buildNotificationEvent()] });
 
-  await app.runAndWait(() => app.store.dispatch(threadOpened(CONVERSATION_ID)));
+  await app.dispatch(threadOpened(CONVERSATION_ID));
 
   expect(app.device.localNotifications.displayed).toEqual([]);
 });

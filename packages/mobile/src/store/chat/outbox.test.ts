@@ -5,7 +5,8 @@ import { scriptChatReplies } from '../../../dev/servers/chatReplies';
 import { startApp } from '../../../dev/testing/startApp';
 import type { TestApp } from '../../../dev/testing/TestApp';
 import { signedOut } from '../session/sessionSlice';
-import { queueMessage, selectOutboxEntries } from './outboxSlice';
+import { selectOutboxEntries } from './outboxSlice';
+import { queueMessage } from './outboxThunks';
 
 function queueMessages(app: TestApp, ...texts: string[]) {
   return app.runAndWait(() => {
@@ -120,7 +121,7 @@ test('signing out erases the stored outbox', async () => {
   const app = await startApp({ device: { isOnline: false } });
   await queueMessages(app, 'A');
 
-  await app.runAndWait(() => app.store.dispatch(signedOut()));
+  await app.dispatch(signedOut());
   await app.restartApp();
 
   expect(listEntries(app)).toEqual([]);

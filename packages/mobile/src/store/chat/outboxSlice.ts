@@ -1,17 +1,14 @@
 // The chat events that the server has not confirmed, oldest first. They are stored on the phone.
 
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { v4 as generateUuid } from 'uuid';
 
-import type { ReadMarker } from '../../helpers/chat/conversationList';
 import type { ApiError } from '../../services/api/apiError';
 import type {
   ConversationReadEvent,
   MessageSendEvent,
   ReactionChangeEvent,
 } from '../../services/api/generatedApi';
-import { getServerTimeMs } from '../connection/connectionSlice';
-import type { AppThunk, RootState } from '../types';
+import type { RootState } from '../types';
 
 export type OutboxEvent =
   ConversationReadEvent | MessageSendEvent | ReactionChangeEvent;
@@ -60,40 +57,4 @@ export const { entryQueued, entryFailed, entryRemoved } = outboxSlice.actions;
 
 export function selectOutboxEntries(state: RootState): OutboxEntry[] {
   return state.outbox.entries;
-}
-
-function queueEvent(event: OutboxEvent): AppThunk {
-  return (dispatch, getState) => {
-    const queuedAt = new Date(getServerTimeMs(getState())).toISOString();
-    dispatch(entryQueued({ event, queuedAt }));
-  };
-}
-
-export function queueMessage(
-  message: Pick<MessageSendEvent, 'conversationId' | 'text'>
-): AppThunk {
-  return queueEvent({ ...message, type: 'message.send', id: generateUuid() });
-}
-
-export function queueReaction(
-  change: Omit<ReactionChangeEvent, 'id'>
-): AppThunk {
-  return queueEvent({ ...change, id: generateUuid() });
-}
-
-export function queueReadMarker(marker: ReadMarker): AppThunk {
-  return queueEvent({
-    ...marker,
-    type: 'conversation.read',
-    id: generateUuid(),
-  });
-}
-
-/** Moves a failed message to the end of the queue, under the same id. */
-export function retryMessage({
-  id,
-  conversationId,
-  text,
-}: Omit<MessageSendEvent, 'type'>): AppThunk {
-  return queueEvent({ type: 'message.send', id, conversationId, text });
 }

@@ -3,7 +3,7 @@ import { startApp } from '../../../dev/testing/startApp';
 test('leaves a breadcrumb when the app goes to the background', async () => {
   const app = await startApp();
 
-  await app.runAndWait(() => app.device.appLifecycle.setForeground(false));
+  await app.setForeground(false);
 
   expect(app.device.crashReporter.breadcrumbs).toContain('Foreground: false');
 });

@@ -45,9 +45,7 @@ function replaceOutings(app, ...outings) {
 }
 
 function chooseTravelMode(app, travelMode) {
-  return app.runAndWait(() =>
-    app.store.dispatch(travelModeChosen({ outingId: 'outing-1', travelMode }))
-  );
+  return app.dispatch(travelModeChosen({ outingId: 'outing-1', travelMode }));
 }
 
 test('an accepted meet-up is announced 5 minutes before the departure time', async () => {
@@ -173,7 +171,7 @@ test('a failed refresh keeps the departure time', async () => {
 
 test('no origin is sent in the background', async () => {
   const app = await startWithMeetup();
-  await app.runAndWait(() => app.device.appLifecycle.setForeground(false));
+  await app.setForeground(false);
 
   await app.advanceTime(5 * MINUTE_MS);
 

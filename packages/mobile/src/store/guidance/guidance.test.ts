@@ -1,7 +1,7 @@
+import { buildGridPoint } from '../../../dev/factories/locations';
 import { buildOuting, buildParticipant } from '../../../dev/factories/outings';
 import {
   buildEastboundTrack,
-  buildGridPoint,
   buildRoutePlan,
   buildTrack,
   LEFT_TURN_WAYPOINTS,
@@ -88,7 +88,7 @@ describe('speech', () => {
     const app = await startDrive({
       device: { permissions: { backgroundLocation: 'denied' } },
     });
-    await app.runAndWait(() => app.device.appLifecycle.setForeground(false));
+    await app.setForeground(false);
 
     await followTrack(app, buildEastboundTrack(0, 1470, 30));
 
@@ -149,7 +149,7 @@ describe('planning', () => {
       },
     });
 
-    await app.runAndWait(() => app.store.dispatch(guidanceEnded()));
+    await app.dispatch(guidanceEnded());
     await app.advanceTime(2000);
 
     expect(app.store.getState().guidance.directions).toBeNull();
@@ -271,12 +271,19 @@ describe('ending', () => {
     expect(app.device.geolocation.isWatching).toBe(false);
   });
 
-  test('a change of the outing’s destination ends guidance and says so', async () => {
+  test('a change of the outing’s destination ends guidance', async () => {
     const app = await startDrive();
 
     await changeOuting(app, { destLat: 36.01 });
 
     expect(selectGuidedTrip(app.store.getState())).toBeNull();
+  });
+
+  test('a change of the outing’s destination is spoken', async () => {
+    const app = await startDrive();
+
+    await changeOuting(app, { destLat: 36.01 });
+
     expect(app.device.speech.spokenTexts.at(-1)).toMatch(
       /destination has changed/
     );
@@ -302,7 +309,7 @@ describe('ending', () => {
   test('signing out deletes the cached route', async () => {
     const app = await startDrive();
 
-    await app.runAndWait(() => app.store.dispatch(signedOut()));
+    await app.dispatch(signedOut());
 
     expect(
       await app.device.keyValueStorage.getItem('persist:guidance')

@@ -1,8 +1,8 @@
 // Reads the guided route and what remains of it.
 
 import { createSelector } from '@reduxjs/toolkit';
+import { getReliableHeading } from '../../helpers/fixQuality';
 import type { GeoPoint } from '../../helpers/geo';
-import { getReliableHeading } from '../../helpers/guidance/fixQuality';
 import {
   buildGuidedRoute,
   type Step,

@@ -1,7 +1,7 @@
 // Requests routes from the server.
 
+import { getReliableHeading } from '../../helpers/fixQuality';
 import type { LocationFix } from '../../helpers/geo';
-import { getReliableHeading } from '../../helpers/guidance/fixQuality';
 import { computeTotalSeconds } from '../../helpers/guidance/remainingTime';
 import { generatedApi, type RoutePlan } from '../../services/api/generatedApi';
 import type { AppThunk, RootState } from '../types';

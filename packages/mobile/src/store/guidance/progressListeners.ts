@@ -2,11 +2,8 @@
 
 import { isAnyOf } from '@reduxjs/toolkit';
 import { SECOND_MS } from '../../config/time';
+import { isStationary, isTooInaccurate } from '../../helpers/fixQuality';
 import type { LocationFix } from '../../helpers/geo';
-import {
-  isStationary,
-  isTooInaccurate,
-} from '../../helpers/guidance/fixQuality';
 import { isRerouteDue } from '../../helpers/guidance/rerouting';
 import { advanceProgress } from '../../helpers/guidance/routeProgress';
 import { isFixCurrent } from '../../helpers/sharing/fixUpload';

@@ -1,10 +1,7 @@
 // Files road reports and votes on them.
 
 import { v4 as generateUuid } from 'uuid';
-import {
-  getReliableHeading,
-  isTooInaccurate,
-} from '../../helpers/guidance/fixQuality';
+import { getReliableHeading, isTooInaccurate } from '../../helpers/fixQuality';
 import {
   generatedApi,
   type RoadReportType,

@@ -1,6 +1,6 @@
+import { buildGridPoint } from '../../../dev/factories/locations';
 import {
   buildEastboundTrack,
-  buildGridPoint,
   buildRoutePlan,
   buildRouteReport,
   LEFT_TURN_WAYPOINTS,
@@ -144,6 +144,11 @@ describe('live traffic', () => {
     const app = await startDriveIntoJam(370);
 
     expect(selectRemainingSeconds(app.store.getState())).toBe(250);
+  });
+
+  test('a switch to a faster route is spoken', async () => {
+    const app = await startDriveIntoJam(370);
+
     expect(app.device.speech.spokenTexts).toContain(
       'Heavy traffic ahead. Switching to a faster route.'
     );

@@ -1,8 +1,8 @@
 // Keeps the guided trip in step with the outing or SOS that its destination comes from.
 
 import { SECOND_MS } from '../../config/time';
+import { isStationary } from '../../helpers/fixQuality';
 import { computeDistanceMeters } from '../../helpers/geo';
-import { isStationary } from '../../helpers/guidance/fixQuality';
 import { findParticipant } from '../../helpers/outings/participants';
 import { showBanner } from '../../services/banners';
 import type { ListenerContext } from '../listenerContext';

@@ -3,12 +3,12 @@
 
 import { v4 as generateUuid } from 'uuid';
 import { SECOND_MS } from '../../config/time';
+import { getReliableHeading } from '../../helpers/fixQuality';
 import {
   getLengthMeters,
   isSameDirection,
   locateOffset,
 } from '../../helpers/guidance/routeLine';
-import { getReliableHeading } from '../../helpers/guidance/fixQuality';
 import {
   generatedApi,
   type SpeedReading,

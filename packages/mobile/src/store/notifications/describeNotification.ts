@@ -1,4 +1,4 @@
-// Words a notification from the server in this phone's language.
+// Describes a notification from the server in this phone's language.
 import { buildLink } from '../../config/links';
 import type { NotificationContent } from '../../services/api/generatedApi';
 import type { LocalNotification } from '../../services/device/notificationTypes';

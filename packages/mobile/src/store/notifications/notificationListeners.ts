@@ -1,8 +1,8 @@
 // Presents pushed notifications, confirms them to the server and handles presses.
+import { createSerialQueue } from '../../helpers/serialQueue';
 import { generatedApi } from '../../services/api/generatedApi';
 import { hideBanner } from '../../services/banners';
 import type { NotificationPress } from '../../services/device/notificationTypes';
-import { createSerialQueue } from '../../services/device/serialQueue';
 import type { Unsubscribe } from '../../services/device/types';
 import type { PushMessage } from '../../services/push/pushService';
 import { linkReceived } from '../links/linksSlice';

@@ -36,6 +36,13 @@ export function selectIsGranted(
   return state.permissions[name] === 'granted';
 }
 
+export function selectIsDenied(
+  state: RootState,
+  name: PermissionName
+): boolean {
+  return state.permissions[name] === 'denied';
+}
+
 export function checkPermissions(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { device }) => {
     const entries = await Promise.all(

@@ -2,7 +2,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Locale } from '../../config/locales';
 
-export type AppearancePreference = 'system' | 'light' | 'dark';
+type AppearancePreference = 'system' | 'light' | 'dark';
 
 interface PreferencesState {
   deviceLocale: Locale | null;

@@ -19,11 +19,11 @@ function getPhase(app) {
 
 function signIn(app) {
   const response = { token: 'new-token', profile: buildProfile() };
-  return app.runAndWait(() => app.store.dispatch(openSession(response)));
+  return app.dispatch(openSession(response));
 }
 
 function signOut(app) {
-  return app.runAndWait(() => app.store.dispatch(signedOut()));
+  return app.dispatch(signedOut());
 }
 
 function startAppWithAccountData() {
@@ -64,7 +64,7 @@ describe('launch', () => {
     expect(app.device.crashReporter.errors.splice(0)).toHaveLength(1);
 
     app.device.tokenStorage.isReadable = true;
-    await app.runAndWait(() => app.store.dispatch(restoreSession()));
+    await app.dispatch(restoreSession());
 
     expect(getPhase(app)).toBe('active');
   });

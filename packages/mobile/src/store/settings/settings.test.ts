@@ -16,7 +16,7 @@ function startAppWithStoredSettings() {
 }
 
 function changeSettings(app: TestApp, changes: SettingsChanges) {
-  return app.runAndWait(() => app.store.dispatch(settingsChanged(changes)));
+  return app.dispatch(settingsChanged(changes));
 }
 
 function listSentChanges(app: TestApp) {
@@ -30,6 +30,14 @@ test('only the changed setting is sent', async () => {
   await app.advanceTime(60_000);
 
   expect(listSentChanges(app)).toEqual([{ units: 'mi' }]);
+});
+
+test('a confirmed change stays applied', async () => {
+  const app = await startAppWithStoredSettings();
+
+  await changeSettings(app, { units: 'mi' });
+  await app.advanceTime(60_000);
+
   expect(selectSettings(app.store.getState())?.units).toBe('mi');
 });
 
@@ -83,7 +91,7 @@ test('signing out discards a pending change', async () => {
   await app.setOnline(false);
   await changeSettings(app, { units: 'mi' });
 
-  await app.runAndWait(() => app.store.dispatch(signedOut()));
+  await app.dispatch(signedOut());
 
   expect(app.store.getState().settings.pendingChanges).toEqual({});
 });

@@ -15,7 +15,7 @@ function startSharingApp() {
 }
 
 function removeViewer(app) {
-  return app.runAndWait(() => app.store.dispatch(REMOVAL));
+  return app.dispatch(REMOVAL);
 }
 
 function listSentAudiences(app) {

@@ -22,13 +22,7 @@ function startSharingApp(device = {}) {
 }
 
 function stopShare(app) {
-  return app.runAndWait(() => app.store.dispatch(shareStopped('share-own')));
-}
-
-function setForeground(app, isForeground) {
-  return app.runAndWait(() =>
-    app.device.appLifecycle.setForeground(isForeground)
-  );
+  return app.dispatch(shareStopped('share-own'));
 }
 
 describe('Stop sharing', () => {
@@ -157,7 +151,7 @@ describe('in the background', () => {
   test('sharing continues with background location', async () => {
     const app = await startSharingApp();
 
-    await setForeground(app, false);
+    await app.setForeground(false);
 
     expect(app.device.geolocation.isWatching).toBe(true);
   });
@@ -167,7 +161,7 @@ describe('in the background', () => {
       permissions: { backgroundLocation: 'denied' },
     });
 
-    await setForeground(app, false);
+    await app.setForeground(false);
 
     expect(app.device.geolocation.isWatching).toBe(false);
     expect(app.http.listRequests('pauseShare')).toHaveLength(1);
@@ -178,7 +172,7 @@ describe('in the background', () => {
       permissions: { backgroundLocation: 'denied' },
     });
 
-    await setForeground(app, false);
+    await app.setForeground(false);
 
     expect(app.device.localNotifications.displayed).toMatchObject([
       { title: 'Sharing paused' },
@@ -189,9 +183,9 @@ describe('in the background', () => {
     const app = await startSharingApp({
       permissions: { backgroundLocation: 'denied' },
     });
-    await setForeground(app, false);
+    await app.setForeground(false);
 
-    await setForeground(app, true);
+    await app.setForeground(true);
 
     expect(app.device.geolocation.isWatching).toBe(true);
   });

@@ -10,10 +10,7 @@ import {
 import type { AppThunk } from '../types';
 import { selectOpenShares } from './sharingSelectors';
 
-export interface Trip extends Omit<
-  TripStartRequest,
-  'shareMode' | 'customMinutes'
-> {
+interface Trip extends Omit<TripStartRequest, 'shareMode' | 'customMinutes'> {
   sharingWindow: SharingWindow;
 }
 

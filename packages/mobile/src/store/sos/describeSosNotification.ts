@@ -1,4 +1,4 @@
-// Words the notifications of an SOS and of a delivery check.
+// Describes the notifications of an SOS and of a delivery check.
 import { buildLink } from '../../config/links';
 import { describeSosEnd } from '../../helpers/sos/sosText';
 import type {

@@ -3,7 +3,7 @@
 import { isSosShareOpen } from '../../helpers/sos/sosEvents';
 import type { PositionResponse } from '../../services/api/generatedApi';
 import type { ListenerContext } from '../listenerContext';
-import { refetchQueries } from '../queries/queryListeners';
+import { refetchQueries } from '../queries/queryThunks';
 import {
   selectActiveSosEvents,
   selectOwnActiveSos,

@@ -21,9 +21,9 @@ function receiveDeliveryCheck(app: TestApp) {
 }
 
 async function changeQuietModeBypass(app: TestApp, isAllowed: boolean) {
-  await app.runAndWait(() => app.device.appLifecycle.setForeground(false));
+  await app.setForeground(false);
   app.device.localNotifications.isQuietModeBypassAllowed = isAllowed;
-  await app.runAndWait(() => app.device.appLifecycle.setForeground(true));
+  await app.setForeground(true);
 }
 
 function listReports(app: TestApp) {
@@ -90,7 +90,7 @@ describe('delivery check', () => {
 describe('staying reachable', () => {
   async function enableStayReachable() {
     const app = await startApp({ responses: { listCircles: [buildCircle()] } });
-    await app.runAndWait(() => app.store.dispatch(stayReachableChanged(true)));
+    await app.dispatch(stayReachableChanged(true));
     return app;
   }
 

@@ -14,7 +14,7 @@ import { resolveOwnSos } from './sosThunks';
 async function startCountdown(options?: AppOptions) {
   const app = await startApp(options);
   acceptSosRequests(app);
-  await app.runAndWait(() => app.store.dispatch(sosCountdownStarted()));
+  await app.dispatch(sosCountdownStarted());
   return app;
 }
 
@@ -47,7 +47,7 @@ describe('countdown', () => {
     const app = await startCountdown();
     await app.advanceTime(4 * SECOND_MS);
 
-    await app.runAndWait(() => app.store.dispatch(unsentSosCancelled()));
+    await app.dispatch(unsentSosCancelled());
     await app.advanceTime(10 * SECOND_MS);
 
     expect([
@@ -59,7 +59,7 @@ describe('countdown', () => {
   test('sends at once when the phone is locked', async () => {
     const app = await startCountdown();
 
-    await app.runAndWait(() => app.device.appLifecycle.setForeground(false));
+    await app.setForeground(false);
 
     expect(listSosRequests(app)).toHaveLength(1);
   });
@@ -147,7 +147,7 @@ describe('sending', () => {
     app.http.dropResponses('startSos');
     await app.advanceTime(5 * SECOND_MS);
 
-    await app.runAndWait(() => app.store.dispatch(unsentSosCancelled()));
+    await app.dispatch(unsentSosCancelled());
     await app.advanceTime(10 * SECOND_MS);
 
     expect(app.http.listRequests('endSos')).toMatchObject([
@@ -161,9 +161,7 @@ describe('sending', () => {
   test('does not wait for the unanswered end of an earlier SOS', async () => {
     const app = await startCountdown();
     app.http.seedResponses({ endSos: () => new Promise(jest.fn()) });
-    await app.runAndWait(() =>
-      app.store.dispatch(resolveOwnSos(buildSentSos()))
-    );
+    await app.dispatch(resolveOwnSos(buildSentSos()));
 
     await app.advanceTime(5 * SECOND_MS);
 
@@ -173,7 +171,7 @@ describe('sending', () => {
   test('forgets an unsent SOS on sign-out', async () => {
     const app = await startCountdown({ device: { isOnline: false } });
 
-    await app.runAndWait(() => app.store.dispatch(signedOut()));
+    await app.dispatch(signedOut());
 
     expect(selectUnsentSos(app.store.getState())).toBeNull();
   });
@@ -186,7 +184,7 @@ describe('ending offline', () => {
       responses: { listSosEvents: [sos], listOwnShares: [sos.share] },
     });
     await app.setOnline(false);
-    await app.runAndWait(() => app.store.dispatch(resolveOwnSos(sos)));
+    await app.dispatch(resolveOwnSos(sos));
     return app;
   }
 
@@ -209,7 +207,7 @@ describe('ending offline', () => {
   test('sends a later SOS before that end', async () => {
     const app = await resolveSosOffline();
     acceptSosRequests(app);
-    await app.runAndWait(() => app.store.dispatch(sosCountdownStarted()));
+    await app.dispatch(sosCountdownStarted());
     await app.advanceTime(10 * SECOND_MS);
 
     await app.restartApp({ isOnline: true });

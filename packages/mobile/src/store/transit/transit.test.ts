@@ -1,8 +1,8 @@
 import {
-  buildGridPoint,
   buildTransitShare,
   GRID_POINTS,
 } from '../../../dev/factories/itineraries';
+import { buildGridPoint } from '../../../dev/factories/locations';
 import { buildOuting, buildParticipant } from '../../../dev/factories/outings';
 import { startApp } from '../../../dev/testing/startApp';
 import {
@@ -80,7 +80,7 @@ describe('lock-screen notification', () => {
   test('is removed on sign-out', async () => {
     const app = await startRiderApp();
 
-    await app.runAndWait(() => app.store.dispatch(signedOut()));
+    await app.dispatch(signedOut());
 
     expect(listTripNotifications(app)).toEqual([]);
   });
@@ -101,7 +101,7 @@ describe('alert', () => {
   test('sounds once per ride on a locked, offline phone', async () => {
     const app = await startRiderApp();
     await app.setOnline(false);
-    await app.runAndWait(() => app.device.appLifecycle.setForeground(false));
+    await app.setForeground(false);
 
     await travelThrough(app, B, C, D, E, F);
 
@@ -134,7 +134,7 @@ describe('alert', () => {
   test('sounds after Stop sharing', async () => {
     const app = await startRiderApp();
 
-    await app.runAndWait(() => app.store.dispatch(shareStopped('share-own')));
+    await app.dispatch(shareStopped('share-own'));
     await travelThrough(app, B, C);
 
     expect(listAlertTitles(app)).toEqual(['Get off at Stop D']);
@@ -183,7 +183,7 @@ describe('report', () => {
 
   test('is not sent after Stop sharing', async () => {
     const app = await startRiderApp();
-    await app.runAndWait(() => app.store.dispatch(shareStopped('share-own')));
+    await app.dispatch(shareStopped('share-own'));
     app.http.requests.length = 0;
 
     await travelThrough(app, B);
@@ -195,7 +195,7 @@ describe('report', () => {
     const app = await startRiderApp({
       permissions: { backgroundLocation: 'denied' },
     });
-    await app.runAndWait(() => app.device.appLifecycle.setForeground(false));
+    await app.setForeground(false);
     app.http.requests.length = 0;
 
     await travelThrough(app, B);

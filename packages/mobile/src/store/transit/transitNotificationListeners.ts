@@ -1,8 +1,8 @@
 // Keeps the lock-screen notification current, and sounds the get-off and disruption alerts.
 
+import { createSerialQueue } from '../../helpers/serialQueue';
 import { getAlightingStop } from '../../helpers/transit/progress';
 import type { TransitSummary } from '../../helpers/transit/instructions';
-import { createSerialQueue } from '../../services/device/serialQueue';
 import type { ListenerContext } from '../listenerContext';
 import { presentNotification } from '../notifications/presentNotification';
 import { selectTranslator } from '../preferences/preferenceSelectors';

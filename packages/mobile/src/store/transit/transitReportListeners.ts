@@ -1,11 +1,11 @@
 // Reports the rider's progress to the server, only while the trip is shared.
 
 import { MINUTE_MS, SECOND_MS } from '../../config/time';
+import { createSerialQueue } from '../../helpers/serialQueue';
 import {
   generatedApi,
   type TransitProgressReport,
 } from '../../services/api/generatedApi';
-import { createSerialQueue } from '../../services/device/serialQueue';
 import {
   getServerTimeMs,
   selectIsOffline,
@@ -97,7 +97,7 @@ export function startTransitReportListeners(context: ListenerContext): void {
   }
 
   /** A failed request is repeated by the next call. */
-  function synchroniseTrip(): Promise<void> {
+  function synchronizeTrip(): Promise<void> {
     return enqueue(async () => {
       const state = getState();
       if (selectIsOffline(state) || !selectIsSessionActive(state)) {
@@ -112,11 +112,11 @@ export function startTransitReportListeners(context: ListenerContext): void {
     });
   }
 
-  context.watchState(selectReportKey, synchroniseTrip);
-  context.onServerEvent('ready', synchroniseTrip);
+  context.watchState(selectReportKey, synchronizeTrip);
+  context.onServerEvent('ready', synchronizeTrip);
   context.repeatWhile(
     ({ transit }) => transit.trip !== null || transit.endedTripId !== null,
     REPORT_INTERVAL_MS,
-    synchroniseTrip
+    synchronizeTrip
   );
 }

@@ -6,7 +6,7 @@ import {
   findParticipant,
   getDestinationPoint,
 } from '../../helpers/outings/participants';
-import { summariseProgress } from '../../helpers/transit/instructions';
+import { summarizeProgress } from '../../helpers/transit/instructions';
 import type { TransitProgress } from '../../helpers/transit/progress';
 import { applyTimeZone } from '../../helpers/transit/regionTime';
 import { estimateArrivalTimeMs } from '../../helpers/transit/timetableProgress';
@@ -69,7 +69,7 @@ export const selectTransitSummary = createSelector(
     selectTransitFormatters,
   ],
   (trip, progress, t, formatters) =>
-    trip && summariseProgress(trip, progress, t, formatters)
+    trip && summarizeProgress(trip, progress, t, formatters)
 );
 
 /** The end of a share does not count: the rider still needs the get-off alert. */

@@ -18,7 +18,7 @@ interface TransitState extends TransitTracking {
 }
 
 /** What resumes a trip after a restart. It holds no fix. */
-export const STORED_TRANSIT_KEYS: (keyof TransitState)[] = [
+export const STORED_TRANSIT_FIELDS: (keyof TransitState)[] = [
   'trip',
   'measured',
   'alertedLegIndex',

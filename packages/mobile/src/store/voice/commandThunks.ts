@@ -1,4 +1,4 @@
-// Carries out each voice command, and words its reply.
+// Carries out each voice command, and builds its reply.
 
 import { SECOND_MS } from '../../config/time';
 import {
@@ -16,7 +16,7 @@ import type {
   OutingResponse,
   RoadReportType,
 } from '../../services/api/generatedApi';
-import { queueMessage } from '../chat/outboxSlice';
+import { queueMessage } from '../chat/outboxThunks';
 import {
   getServerTimeMs,
   selectIsOffline,

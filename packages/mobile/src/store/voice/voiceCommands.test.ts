@@ -18,7 +18,7 @@ import { listenForCommand } from './listeningThunks';
 /** Resolves to the spoken reply. */
 async function sayPhrase(app: TestApp, phrase: string) {
   app.device.voiceRecognition.sayPhrase(phrase);
-  await app.runAndWait(() => app.store.dispatch(listenForCommand()));
+  await app.dispatch(listenForCommand());
   return app.device.speech.spokenTexts.at(-1);
 }
 
@@ -195,7 +195,7 @@ test('a spoken alert closes the microphone, so that it is not heard as a command
   ]);
   const app = await startApp({ responses: { planRoute } });
   await startGuidance(app);
-  await app.runAndWait(() => app.store.dispatch(listenForCommand()));
+  await app.dispatch(listenForCommand());
 
   await followTrack(app, buildEastboundTrack(10, 30));
 

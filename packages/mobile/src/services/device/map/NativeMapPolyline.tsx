@@ -12,7 +12,6 @@ export function NativeMapPolyline({
   color,
   width,
   isDashed = false,
-  zIndex,
 }: MapPolylineProps): ReactElement {
   const coordinates = useMemo(() => points.map(convertToLatLng), [points]);
 
@@ -26,7 +25,6 @@ export function NativeMapPolyline({
       lineCap="round"
       lineJoin="round"
       lineDashPattern={isDashed ? DASH_PATTERN : undefined}
-      zIndex={zIndex}
     />
   );
 }

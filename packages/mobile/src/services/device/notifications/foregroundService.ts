@@ -2,11 +2,11 @@
 
 import notifee, { AndroidForegroundServiceType } from '@notifee/react-native';
 import { Platform } from 'react-native';
+import { createSerialQueue } from '../../../helpers/serialQueue';
 import type {
   ForegroundService,
   NotificationLabels,
 } from '../notificationTypes';
-import { createSerialQueue } from '../serialQueue';
 import type { AppLifecycle, Permissions } from '../types';
 import type { AwaitableValue } from './awaitableValue';
 import { buildNotifeePayload } from './notifeePayloads';

@@ -8,13 +8,13 @@ import notifee, {
   type Notification,
 } from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
+import { createSerialQueue } from '../../../helpers/serialQueue';
 import type {
   LocalNotification,
   LocalNotifications,
   NotificationChannel,
   NotificationLabels,
 } from '../notificationTypes';
-import { createSerialQueue } from '../serialQueue';
 import type { AwaitableValue } from './awaitableValue';
 import { buildAndroidChannels, buildNotifeePayload } from './notifeePayloads';
 import { createPressWatcher } from './notificationPresses';

@@ -1,7 +1,7 @@
 // Decides how far a GPS fix can be trusted.
 
-import { SECOND_MS } from '../../config/time';
-import { computeDistanceMeters, type LocationFix } from '../geo';
+import { SECOND_MS } from '../config/time';
+import { computeDistanceMeters, type LocationFix } from './geo';
 
 const MAX_USABLE_ACCURACY_METERS = 100;
 const MAX_PLAUSIBLE_SPEED_MPS = 100;
@@ -27,15 +27,21 @@ export function computeElapsedSeconds(
   return Math.abs(fix.timestampMs - startTimeMs) / SECOND_MS;
 }
 
-export function isOutlier(fix: LocationFix, previousFix: LocationFix): boolean {
+/** The least speed that explains both fixes, given their accuracy. */
+export function computeMinSpeedMps(
+  fix: LocationFix,
+  previousFix: LocationFix
+): number {
   const elapsedSeconds = computeElapsedSeconds(previousFix.timestampMs, fix);
   const minDistanceMeters =
     computeDistanceMeters(previousFix, fix) -
     previousFix.accuracyM -
     fix.accuracyM;
-  return (
-    minDistanceMeters > MAX_PLAUSIBLE_SPEED_MPS * Math.max(1, elapsedSeconds)
-  );
+  return minDistanceMeters / Math.max(1, elapsedSeconds);
+}
+
+export function isOutlier(fix: LocationFix, previousFix: LocationFix): boolean {
+  return computeMinSpeedMps(fix, previousFix) > MAX_PLAUSIBLE_SPEED_MPS;
 }
 
 export function isStationary({ speedMps }: LocationFix): boolean {

@@ -1,0 +1,11 @@
+// Reads a list item whose index is known to be valid.
+
+export function getItem<Item>(items: readonly Item[], index: number): Item {
+  const item = items[index];
+  if (item === undefined) {
+    throw new RangeError(
+      `index ${index} is outside a list of length ${items.length}`
+    );
+  }
+  return item;
+}
