@@ -11,8 +11,6 @@ export interface PhoneOptions extends FakeDeviceState {
   size?: { width: number; height: number };
   colorScheme?: 'light' | 'dark';
   locale?: Locale;
-  /** The phone's clock minus the server's. */
-  clockOffsetSeconds?: number;
 }
 
 const SMALL_PHONE_SIZE = { width: 360, height: 640 };
@@ -26,7 +24,6 @@ export async function launchPhone(
     size = SMALL_PHONE_SIZE,
     colorScheme = 'light',
     locale = 'en',
-    clockOffsetSeconds = 0,
     ...stateOverrides
   }: PhoneOptions
 ): Promise<Phone> {
@@ -42,9 +39,7 @@ export async function launchPhone(
     reducedMotion: 'reduce',
     timezoneId: SAMPLE_TOWN_TIME_ZONE,
   });
-  await context.clock.install({
-    time: new Date(serverTime.getTime() + clockOffsetSeconds * 1000),
-  });
+  await context.clock.install({ time: serverTime });
   await context.addInitScript(
     ({ key, value }) => {
       // The script also runs on about:blank, which has no storage, and after each restart.

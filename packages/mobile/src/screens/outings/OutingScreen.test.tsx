@@ -76,6 +76,23 @@ test('an estimate older than 3 minutes is grey and says when it was last seen', 
   });
 });
 
+test.each([10, -10])(
+  'a fresh estimate is shown unchanged when the clocks differ by %i minutes',
+  async offsetMinutes => {
+    const participant = buildSharingParticipant({
+      etaUpdatedAt: buildTimestamp(offsetMinutes),
+    });
+    const app = await renderOuting({ participants: [participant] });
+    app.socket.clockOffsetMs = offsetMinutes * 60_000;
+
+    await app.restartApp();
+
+    expect(screen.getByRole('listitem', { name: /You/ })).toHaveTextContent(
+      /On the way10 min/
+    );
+  }
+);
+
 test('a position event re-renders its marker, and neither the map nor a row', async () => {
   const renderAvatar = jest.spyOn(avatarModule, 'Avatar');
   const renderMap = jest.spyOn(mapCanvasModule, 'MapCanvas');

@@ -11,7 +11,7 @@ import { getServerTimeMs } from '../connection/connectionSlice';
 import type { ListenerContext } from '../listenerContext';
 import { fixReceived } from '../location/locationSlice';
 import {
-  selectHasUnconfirmedChange,
+  selectCanUploadLocation,
   selectIsSendingFixes,
   selectSendingShares,
 } from './sharingSelectors';
@@ -29,13 +29,9 @@ export function startFixUploadListeners(context: ListenerContext): void {
     const destinations = shares.flatMap(({ trip }) =>
       trip ? getDestinationPoint(trip) : []
     );
-    // Until the server knows of a stop or a new audience, it would show the fix to the old one.
-    const canUpload =
-      shares.length > 0 &&
-      selectIsSendingFixes(state) &&
-      !selectHasUnconfirmedChange(state);
     if (
-      !canUpload ||
+      shares.length === 0 ||
+      !selectCanUploadLocation(state) ||
       !isFixCurrent(fix, Date.now(), serverTimeMs) ||
       !isUploadDue(fix, lastUploadedFix, destinations)
     ) {

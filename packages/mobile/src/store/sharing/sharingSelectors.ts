@@ -67,3 +67,8 @@ export function selectIsSharingPaused(state: RootState): boolean {
 export function selectIsSendingFixes(state: RootState): boolean {
   return selectSendingShares(state).length > 0 && !selectIsSharingPaused(state);
 }
+
+/** Until the server knows of a stop or a new audience, it would show an upload to the old one. */
+export function selectCanUploadLocation(state: RootState): boolean {
+  return selectIsSendingFixes(state) && !selectHasUnconfirmedChange(state);
+}

@@ -11,7 +11,7 @@ import {
 } from '../../../dev/testing/transitRides';
 import { MINUTE_MS } from '../../config/time';
 import { signedOut } from '../session/sessionSlice';
-import { shareStopped } from '../sharing/sharingSlice';
+import { audienceChanged, shareStopped } from '../sharing/sharingSlice';
 
 const { B, C, D, E, F, G, DESTINATION } = GRID_POINTS;
 
@@ -196,6 +196,19 @@ describe('report', () => {
       permissions: { backgroundLocation: 'denied' },
     });
     await app.setForeground(false);
+    app.http.requests.length = 0;
+
+    await travelThrough(app, B);
+
+    expect(listReports(app)).toEqual([]);
+  });
+
+  test('is not sent until the server confirms a change of audience', async () => {
+    const app = await startRiderApp();
+    app.http.dropResponses('updateShare');
+    await app.dispatch(
+      audienceChanged({ shareId: 'share-own', audienceUsers: [] })
+    );
     app.http.requests.length = 0;
 
     await travelThrough(app, B);

@@ -13,7 +13,7 @@ import {
 import type { ListenerContext } from '../listenerContext';
 import { selectIsSessionActive } from '../session/sessionSelectors';
 import {
-  selectIsSharingPaused,
+  selectCanUploadLocation,
   selectOutingShare,
 } from '../sharing/sharingSelectors';
 import type { RootState } from '../types';
@@ -33,7 +33,7 @@ const { finishTransitTrip, reportTransitProgress, startTransitTrip } =
 function selectReportedShareId(state: RootState): string | undefined {
   const trip = selectTransitTrip(state);
   const share = trip && selectOutingShare(state, trip.outingId);
-  return share?.isSendingDevice && !selectIsSharingPaused(state)
+  return share?.isSendingDevice && selectCanUploadLocation(state)
     ? share.id
     : undefined;
 }
