@@ -54,3 +54,8 @@ export const floatingShadow: ViewStyle = {
 
 export const PRESSED_OPACITY = 0.6;
 export const DISABLED_OPACITY = 0.4;
+
+/** The 200% that WCAG asks for. Beyond it, a screen's footer would cover its content. */
+export const MAX_FONT_SCALE = 2;
+/** Beyond it, one word no longer fits a narrow column of a small phone. */
+export const MAX_COMPACT_FONT_SCALE = 1.2;

@@ -17,7 +17,13 @@ import { countCharacters } from '../../helpers/text';
 import { draftChanged, selectDraft } from '../../store/chat/chatSlice';
 import { queueMessage } from '../../store/chat/outboxThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { radii, sizes, spacing, typography } from '../../theme/tokens';
+import {
+  MAX_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+  typography,
+} from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 
@@ -64,6 +70,7 @@ export function MessageComposer({
       <View style={styles.controls}>
         {/* No `maxLength`, which would silently cut a pasted text. */}
         <TextInput
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           aria-label={label}
           multiline
           value={draft}

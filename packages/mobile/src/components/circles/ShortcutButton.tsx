@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { appendWaitingCount } from '../../helpers/approvalText';
-import { spacing } from '../../theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '../../theme/tokens';
 import { UnreadBadge } from '../chat/UnreadBadge';
 import { AppText } from '../common/AppText';
 import type { IconGlyph } from '../common/Icon';
@@ -37,7 +37,12 @@ export function ShortcutButton({
         <IconTile glyph={icon} />
         <UnreadBadge count={waitingCount} style={styles.badge} />
       </View>
-      <AppText variant="detail" color="text" isCentered>
+      <AppText
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        variant="detail"
+        color="text"
+        isCentered
+      >
         {label}
       </AppText>
     </Touchable>

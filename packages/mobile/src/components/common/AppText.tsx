@@ -5,7 +5,11 @@ import { usePalette } from '../../context/AppearanceContext';
 import { getTextDirection } from '../../helpers/formatting/bidirectionalText';
 import { useIsRightToLeft } from '../../hooks/common/useLocale';
 import type { ColorName } from '../../theme/palettes';
-import { typography, type TextVariant } from '../../theme/tokens';
+import {
+  MAX_FONT_SCALE,
+  typography,
+  type TextVariant,
+} from '../../theme/tokens';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -32,6 +36,7 @@ export function AppText({
   const textAlign = isCentered ? 'center' : 'left';
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[
         typography[variant],

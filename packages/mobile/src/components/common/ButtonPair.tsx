@@ -1,6 +1,7 @@
 // A secondary button beside a primary one that is twice as wide. Large text stacks them.
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/common/useIsLargeText';
 import { spacing } from '../../theme/tokens';
 import { Button, type ButtonProps } from './Button';
 
@@ -9,14 +10,11 @@ interface ButtonPairProps {
   primary: ButtonProps;
 }
 
-/** Above it, one word no longer fits a third of a small phone. */
-const MAX_ROW_FONT_SCALE = 1.2;
-
 export function ButtonPair({
   secondary,
   primary,
 }: ButtonPairProps): ReactElement {
-  const isRow = useWindowDimensions().fontScale <= MAX_ROW_FONT_SCALE;
+  const isRow = !useIsLargeText();
   return (
     <View style={[styles.pair, isRow && styles.row]}>
       <Button

@@ -2,6 +2,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { useIsLargeText } from '../../hooks/common/useIsLargeText';
 import { sizes, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconGlyph } from './Icon';
@@ -32,6 +33,16 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactElement {
   const color = isDestructive ? 'danger' : 'text';
+  const isValueBelow = useIsLargeText();
+  const valueText = value !== undefined && (
+    <AppText
+      variant="row"
+      color="secondaryText"
+      style={!isValueBelow && styles.value}
+    >
+      {value}
+    </AppText>
+  );
   const content = (
     <>
       {icon && <Icon glyph={icon} color={color} />}
@@ -39,12 +50,9 @@ export function ListRow({
       <View style={styles.texts}>
         <AppText color={color}>{title}</AppText>
         {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
+        {isValueBelow && valueText}
       </View>
-      {value !== undefined && (
-        <AppText variant="row" color="secondaryText" style={styles.value}>
-          {value}
-        </AppText>
-      )}
+      {!isValueBelow && valueText}
       {trailing}
     </>
   );

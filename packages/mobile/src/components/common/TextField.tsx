@@ -8,7 +8,13 @@ import {
   useThemedStyles,
 } from '../../context/AppearanceContext';
 import { useIsRightToLeft } from '../../hooks/common/useLocale';
-import { radii, sizes, spacing, typography } from '../../theme/tokens';
+import {
+  MAX_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+  typography,
+} from '../../theme/tokens';
 import { AppText } from './AppText';
 
 export interface TextFieldProps extends TextInputProps {
@@ -40,6 +46,7 @@ export function TextField({
         {label}
       </AppText>
       <TextInput
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         {...inputProps}
         aria-label={label}
         keyboardAppearance={appearance}

@@ -18,7 +18,7 @@ interface InstructionCardProps {
 export const INSTRUCTION_SYMBOL_SIZE = 60;
 
 /** The text is already large, and a taller card would cover the road ahead. */
-const MAX_FONT_SCALE = 1.3;
+const MAX_INSTRUCTION_FONT_SCALE = 1.3;
 
 export function InstructionCard({
   symbol,
@@ -41,7 +41,7 @@ export function InstructionCard({
         <AppText
           variant={headlineVariant}
           color="onFill"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_INSTRUCTION_FONT_SCALE}
         >
           {headline}
         </AppText>
@@ -49,7 +49,7 @@ export function InstructionCard({
           variant="sheetTitle"
           color="onFill"
           numberOfLines={2}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_INSTRUCTION_FONT_SCALE}
           style={styles.detail}
         >
           {detail}

@@ -3,7 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PermissionName } from '../../services/device/types';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { changePermission } from '../../store/permissions/permissionsSlice';
+import {
+  changePermission,
+  selectIsRefused,
+} from '../../store/permissions/permissionsSlice';
 import { Notice } from '../common/Notice';
 
 interface PermissionNoticeProps {
@@ -22,7 +25,8 @@ export function PermissionNotice({
   const dispatch = useAppDispatch();
   const status = useAppSelector(state => state.permissions[name]);
 
-  if (status !== 'denied' && (isDeniedOnly || status !== 'requestable')) {
+  const isRefused = useAppSelector(state => selectIsRefused(state, name));
+  if (!isRefused && (isDeniedOnly || status !== 'requestable')) {
     return null;
   }
   const action = {

@@ -12,7 +12,13 @@ import {
   useThemedStyles,
 } from '../../context/AppearanceContext';
 import { useIsRightToLeft } from '../../hooks/common/useLocale';
-import { radii, sizes, spacing, typography } from '../../theme/tokens';
+import {
+  MAX_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+  typography,
+} from '../../theme/tokens';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 
@@ -34,6 +40,7 @@ export function PlaceSearchField({
     <View style={styles.field}>
       <Icon glyph={Search} color="secondaryText" />
       <TextInput
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         aria-label={t('outings.searchPlace')}
         placeholder={t('outings.searchPlace')}
         placeholderTextColor={palette.secondaryText}

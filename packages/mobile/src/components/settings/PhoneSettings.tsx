@@ -7,6 +7,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LOCALE_NAMES, LOCALES } from '../../config/locales';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import {
+  PERMISSION_NAMES,
+  selectIsRefused,
+} from '../../store/permissions/permissionsSlice';
 import { preferencesChanged } from '../../store/preferences/preferencesSlice';
 import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';
@@ -21,7 +25,7 @@ export function PhoneSettings(): ReactElement {
   const navigation = useNavigation();
   const preferences = useAppSelector(state => state.preferences);
   const hasDeniedPermission = useAppSelector(state =>
-    Object.values(state.permissions).includes('denied')
+    PERMISSION_NAMES.some(name => selectIsRefused(state, name))
   );
   return (
     <Section title={t('settings.thisPhone')}>

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useEnsurePermission } from '../../context/PermissionPromptContext';
 import { useAsyncAction } from '../../hooks/common/useAsyncAction';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectIsDenied } from '../../store/permissions/permissionsSlice';
+import { selectIsRefused } from '../../store/permissions/permissionsSlice';
 import { listenForCommand } from '../../store/voice/listeningThunks';
 import { cancelListening } from '../../store/voice/speechThunks';
 import { selectIsListening } from '../../store/voice/voiceSlice';
@@ -17,7 +17,9 @@ export function VoiceCommandButton(): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const ensurePermission = useEnsurePermission();
-  const isDenied = useAppSelector(state => selectIsDenied(state, 'microphone'));
+  const isDenied = useAppSelector(state =>
+    selectIsRefused(state, 'microphone')
+  );
   const isListening = useAppSelector(selectIsListening);
   const listening = useAsyncAction(async () => {
     if (await ensurePermission('microphone')) {

@@ -186,3 +186,17 @@ test('a map that fails to load gives way to the list of its markers', async () =
   expect(screen.queryByTestId('map')).toBeNull();
   expect(screen.getByText('Location of Karim')).toBeVisible();
 });
+
+test('a refusal that Android reports as requestable is explained after a restart', async () => {
+  const app = await renderOuting(
+    {},
+    { device: { permissions: { location: 'requestable' } } }
+  );
+  app.device.permissions.promptAnswer = 'requestable';
+  await pressControl(app, 'Start my trip');
+  await pressControl(app, 'Continue');
+
+  await app.restartApp();
+
+  expect(screen.getByText(/Location is off for Sawa/)).toBeVisible();
+});

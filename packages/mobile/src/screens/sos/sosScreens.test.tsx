@@ -1,6 +1,6 @@
 // The SOS screens, as a sender and a recipient use them.
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import { buildCircle, buildCircleMember } from '../../../dev/factories/circles';
 import {
   buildReceivedSos,
@@ -10,6 +10,7 @@ import {
 import { buildTimestamp } from '../../../dev/factories/timestamps';
 import { OTHER_USER } from '../../../dev/factories/users';
 import { acceptSosRequests } from '../../../dev/testing/acceptSosRequests';
+import { installBackButton } from '../../../dev/testing/backButton';
 import { pressControl } from '../../../dev/testing/pressControl';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import type { AppOptions } from '../../../dev/testing/startApp';
@@ -109,6 +110,18 @@ describe('SosScreen', () => {
       expect(screen.getByText('Your SOS is about to be sent')).toBeVisible();
     }
   );
+
+  test('ignores Back during the countdown', async () => {
+    const pressBack = installBackButton();
+    const leaveScreen = jest.fn();
+    BackHandler.addEventListener('hardwareBackPress', leaveScreen);
+    const app = await renderSosScreen();
+    await activateSosButton(app);
+
+    await pressBack(app);
+
+    expect(leaveScreen).not.toHaveBeenCalled();
+  });
 
   test('shows each member’s delivery once the SOS is sent', async () => {
     const app = await renderSosScreen();

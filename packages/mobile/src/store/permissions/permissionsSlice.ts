@@ -4,6 +4,7 @@ import type {
   PermissionName,
   PermissionStatus,
 } from '../../services/device/types';
+import { preferencesChanged } from '../preferences/preferencesSlice';
 import type { AppThunk, RootState } from '../types';
 
 type PermissionsState = Partial<Record<PermissionName, PermissionStatus>>;
@@ -36,11 +37,22 @@ export function selectIsGranted(
   return state.permissions[name] === 'granted';
 }
 
+/** Only the phone's settings can grant it now. */
 export function selectIsDenied(
   state: RootState,
   name: PermissionName
 ): boolean {
   return state.permissions[name] === 'denied';
+}
+
+/** Android reports a refused permission as requestable, like one that was never asked for. */
+export function selectIsRefused(
+  { permissions, preferences }: RootState,
+  name: PermissionName
+): boolean {
+  return permissions[name] === 'requestable'
+    ? preferences.permissionRefusals[name] === true
+    : permissions[name] === 'denied';
 }
 
 export function checkPermissions(): AppThunk<Promise<void>> {
@@ -62,7 +74,13 @@ export function requestPermission(
   return async (dispatch, getState, { device }) => {
     await device.permissions.requestPermission(name);
     await dispatch(checkPermissions());
-    return selectIsGranted(getState(), name);
+    const isGranted = selectIsGranted(getState(), name);
+    const permissionRefusals = {
+      ...getState().preferences.permissionRefusals,
+      [name]: !isGranted,
+    };
+    dispatch(preferencesChanged({ permissionRefusals }));
+    return isGranted;
   };
 }
 

@@ -1,6 +1,7 @@
 // Choices that belong to this phone and outlive a sign-out.
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Locale } from '../../config/locales';
+import type { PermissionName } from '../../services/device/types';
 
 type AppearancePreference = 'system' | 'light' | 'dark';
 
@@ -10,6 +11,8 @@ interface PreferencesState {
   /** Null follows the device. */
   selectedLocale: Locale | null;
   appearance: AppearancePreference;
+  /** Whether the user refused each permission's last system dialog. */
+  permissionRefusals: Partial<Record<PermissionName, boolean>>;
 }
 
 const initialState: PreferencesState = {
@@ -17,6 +20,7 @@ const initialState: PreferencesState = {
   uses24HourClock: true,
   selectedLocale: null,
   appearance: 'system',
+  permissionRefusals: {},
 };
 
 const preferencesSlice = createSlice({
