@@ -1,10 +1,12 @@
 """A router that travels in straight lines at fixed speeds."""
 
-from sawa.adapters.routing import Route, RouteEdge, Walk
+from sawa.adapters.routing import Route, RouteEdge
 from sawa.helpers.geo import compute_distance_meters
-from sawa.helpers.polyline import encode_polyline, parse_polyline
+from sawa.helpers.polyline import parse_polyline
+from sawa.helpers.walks import Walk
 from sawa.models.outings import TravelMode
 from sawa.models.traffic import RoadClass
+from tests.factories.polylines import encode_polyline
 
 SPEEDS_MPS = {TravelMode.DRIVE: 10, TravelMode.WALK: 1.25}
 

@@ -1,4 +1,4 @@
-"""Listing and revoking devices."""
+"""Listing, revocation and expiry of device sessions."""
 
 import pytest
 
@@ -53,5 +53,20 @@ def test_revocation_stops_shares_of_device(
 
 def test_other_user_cannot_revoke_session(as_user, user, outsider, phone_session_path):
     as_user(outsider).delete(phone_session_path)
+
+    assert as_user(user).get("/me").status_code == 200
+
+
+def test_session_expires_after_90_days_unused(clock, as_user, user):
+    clock.advance_time(days=90)
+
+    assert as_user(user).get("/me").status_code == 401
+
+
+def test_request_extends_session(clock, as_user, user):
+    clock.advance_time(days=89)
+    as_user(user).get("/me")
+
+    clock.advance_time(days=89)
 
     assert as_user(user).get("/me").status_code == 200

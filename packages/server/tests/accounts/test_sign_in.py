@@ -112,6 +112,15 @@ def test_replayed_verification_returns_same_session(client, receive_code):
     assert verify_code(client, code, request_id).json()["token"] == first_token
 
 
+def test_replay_of_fifth_attempt_succeeds(client, receive_code):
+    code, request_id = receive_code(), str(uuid4())
+    for _ in range(4):
+        verify_code(client, WRONG_CODE)
+    verify_code(client, code, request_id).raise_for_status()
+
+    assert verify_code(client, code, request_id).status_code == 200
+
+
 def test_replayed_code_request_sends_one_email(receive_code, mailer):
     receive_code()
     receive_code()

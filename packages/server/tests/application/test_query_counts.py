@@ -6,6 +6,7 @@ import pytest
 from sqlalchemy import event
 
 from dev.scenario.api_client import ROUTES_BY_OPERATION_ID
+from tests.factories.errands import create_errand
 from tests.factories.users import (
     add_circle_member,
     create_circle,
@@ -45,8 +46,7 @@ def extend_every_list(client, session, clock, open_thread, user, circle, outing_
         phone.start_trip(new_outing_id, [user])
         phone.send_fix().raise_for_status()
         phone.start_sos()
-        errand = {"id": str(uuid4()), "circleId": str(circle.id), "text": "Buy bread"}
-        phone.post("/errands", **errand).raise_for_status()
+        create_errand(phone, circle)
         for conversation_id in (f"circle_{circle.id}", build_direct_id(user, member)):
             thread = open_thread(member, conversation_id)
             thread.add_reaction(thread.send_message())

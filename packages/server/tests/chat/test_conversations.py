@@ -3,7 +3,7 @@
 from sawa.services.chat.conversations import MAX_UNREAD_COUNT
 from sawa.services.chat.notifications import MAX_PREVIEW_LENGTH
 from tests.factories.messages import create_messages
-from tests.factories.users import create_circle
+from tests.factories.users import add_circle_member, create_circle
 from tests.sockets import drain_notifications
 
 
@@ -157,3 +157,34 @@ def test_reading_keeps_the_notification_of_a_later_message(
     own_thread.mark_read(first_message)
 
     assert list_previews(client, session, user) == ["Second"]
+
+
+def test_leaving_an_outing_withdraws_the_notification(
+    client, session, as_user, user, contact, outing_id
+):
+    create_messages(session, user, f"outing_{outing_id}", 1)
+
+    as_user(contact).post(f"/outings/{outing_id}/leave")
+
+    assert list_previews(client, session, contact) == []
+
+
+def test_declining_an_outing_withdraws_the_notification(
+    client, session, as_user, user, contact, outing_id
+):
+    create_messages(session, user, f"outing_{outing_id}", 1)
+
+    as_user(contact).answer_invitation(outing_id, is_accepted=False)
+
+    assert list_previews(client, session, contact) == []
+
+
+def test_leaving_one_of_two_common_circles_withdraws_its_notification(
+    client, session, as_user, family
+):
+    add_circle_member(session, create_circle(session, family.parent), family.adult)
+    create_messages(session, family.parent, f"circle_{family.circle.id}", 1)
+
+    as_user(family.parent).delete(f"/circles/{family.circle.id}/members/{family.adult.id}")
+
+    assert list_previews(client, session, family.adult) == []

@@ -4,12 +4,15 @@ from functools import partial
 from uuid import uuid4
 
 import pytest
+from sqlmodel import select
 
+from sawa.jobs.schedule import JOBS, PURGE_INTERVAL
+from sawa.models.users import User
 from sawa.schemas.resources import ResourceName
 from sawa.services.events import publish_change
 from tests.concurrency import run_concurrently
 from tests.phones import get_refusal
-from tests.sockets import drain_events, open_socket, receive_event
+from tests.sockets import drain_events, drain_notifications, open_socket, receive_event
 
 
 def redeem_child_code(client, code, request_id=None):
@@ -81,6 +84,19 @@ def test_sign_out_of_pending_child_withdraws_request(client, as_user, family, ch
     client.post("/auth/sign-out", headers=sign_in_child(client, child_code))
 
     assert as_user(family.parent).get("/approvals").json() == []
+
+
+def test_unapproved_child_is_erased_once_session_expires(
+    client, session, runtime, clock, child_code
+):
+    redeem_child_code(client, child_code)
+    clock.advance_time(days=90)
+
+    for job in JOBS:
+        if job.interval == PURGE_INTERVAL:
+            job.function(runtime)
+
+    assert "Adam" not in session.exec(select(User.display_name)).all()
 
 
 def test_only_own_parent_is_asked_to_approve_account(client, as_user, other_parent, child_code):
@@ -192,6 +208,14 @@ def test_child_is_reassigned_to_other_parent(as_user, family, other_parent):
     as_user(family.parent).put(f"/children/{family.child.id}/parent", parentId=str(other_parent.id))
 
     assert as_user(family.child).get("/me").json()["parentId"] == str(other_parent.id)
+
+
+def test_reassignment_withdraws_request_for_new_phone(
+    client, session, as_user, family, other_parent, new_phone_headers
+):
+    as_user(family.parent).put(f"/children/{family.child.id}/parent", parentId=str(other_parent.id))
+
+    assert drain_notifications(client, session, family.parent) == []
 
 
 def test_child_cannot_be_reassigned_to_adult_member(as_user, family):

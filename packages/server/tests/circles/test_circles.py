@@ -119,10 +119,15 @@ def test_adult_cannot_remove_another_member(as_user, family):
     assert get_refusal(response) == (403, "parent_required")
 
 
-def test_adult_leaves_without_announcement(client, session, as_user, family):
+def test_adult_leaves_at_once(as_user, family):
     as_user(family.adult).delete(build_member_path(family.circle, family.adult))
 
     assert as_user(family.parent).list_member_names() == ["Leila", "Yara"]
+
+
+def test_leaving_is_not_announced(client, session, as_user, family):
+    as_user(family.adult).delete(build_member_path(family.circle, family.adult)).raise_for_status()
+
     assert drain_notifications(client, session, family.parent) == []
 
 

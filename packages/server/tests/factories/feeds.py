@@ -3,7 +3,7 @@
 from datetime import UTC, datetime
 from zipfile import ZipFile
 
-from sawa.adapters.routing import Walk
+from sawa.helpers.walks import Walk
 from sawa.region.gtfs.feed import build_timetable, read_feed
 from sawa.transit.choices import StopWalks, find_last_journeys, find_next_journeys
 from sawa.transit.index import build_index

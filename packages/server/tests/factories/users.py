@@ -88,11 +88,15 @@ def create_circle(session, parent, name="Haddad family"):
     return circle
 
 
+def create_child(session, circle, parent, display_name):
+    child = create_user(session, display_name, role=UserRole.CHILD, parent_id=parent.id, email=None)
+    add_circle_member(session, circle, child, CircleRole.CHILD)
+    return child
+
+
 def create_family(session):
     parent = create_user(session, "Leila")
     adult = create_user(session, "Omar")
-    child = create_user(session, "Yara", role=UserRole.CHILD, parent_id=parent.id, email=None)
     circle = create_circle(session, parent)
     add_circle_member(session, circle, adult)
-    add_circle_member(session, circle, child, CircleRole.CHILD)
-    return Family(circle, parent, adult, child)
+    return Family(circle, parent, adult, create_child(session, circle, parent, "Yara"))

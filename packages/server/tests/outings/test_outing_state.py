@@ -106,6 +106,12 @@ def test_new_time_notifies_participants(client, session, as_user, user, contact,
     assert notification["type"] == "outing_changed"
 
 
+def test_leaving_withdraws_notifications_of_outing(client, session, as_user, contact, share):
+    as_user(contact).post(f"/outings/{share['outingId']}/leave")
+
+    assert drain_notifications(client, session, contact) == []
+
+
 def test_outing_passes_to_attendee_when_organiser_leaves(as_user, user, contact, outing_id):
     as_user(user).post(f"/outings/{outing_id}/leave")
 

@@ -81,6 +81,19 @@ def test_nearer_of_similar_places_ranks_first(client, user, y, expected_name):
     assert places[0]["name"] == expected_name
 
 
+def test_short_query_does_not_match_word_with_same_two_first_letters(client, user):
+    # The French name of Star Row is "Passage des Étoiles".
+    categories = {place["category"] for place in search_places(client, user, "park")}
+
+    assert "park" in categories
+    assert "street" not in categories
+
+
+@pytest.mark.parametrize("query", ["o", "ol", "oly"])
+def test_first_letters_of_name_give_results(client, user, query):
+    assert search_places(client, user, query) != []
+
+
 def test_street_is_one_result(client, user):
     names = [place["name"] for place in search_places(client, user, "Grand Avenue")]
 

@@ -15,8 +15,9 @@ from dev.sample_town.landmarks import (
 )
 from dev.sample_town.terrain import PROJECTION
 from sawa.helpers.geo import LatLng, compute_bearing_degrees, compute_distance_meters
-from sawa.helpers.polyline import encode_polyline, parse_polyline
+from sawa.helpers.polyline import parse_polyline
 from tests.drivers import WEST, list_traffic_levels, sum_duration_seconds
+from tests.factories.polylines import encode_polyline
 from tests.phones import get_refusal
 
 

@@ -3,6 +3,7 @@
 import pytest
 
 from sawa.jobs.traffic import refresh_live_traffic
+from sawa.services.traffic import typical_speeds
 from tests.drivers import AVENUE_LENGTH_METERS, sum_duration_seconds
 
 DEFAULT_SPEED_MPS = 50 / 3.6
@@ -41,6 +42,16 @@ def test_daytime_speeds_do_not_apply_at_night(five_drives, driver, clock):
     clock.advance_time(hours=14)
 
     assert measure_route_speed_mps(driver) == pytest.approx(DEFAULT_SPEED_MPS, rel=0.05)
+
+
+def test_recent_samples_outweigh_as_many_older_ones(monkeypatch, five_drives, create_driver):
+    monkeypatch.setattr(typical_speeds, "MAX_SAMPLE_COUNT", 30)
+
+    for _ in range(5):
+        create_driver().send_speed(15, *[1000] * len(SPEEDS_MPS))
+
+    # Equal weights would give 10 m/s.
+    assert measure_route_speed_mps(create_driver()) > 11
 
 
 def test_one_driver_does_not_set_typical_speed(driver):

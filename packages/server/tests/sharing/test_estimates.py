@@ -60,6 +60,16 @@ def test_attendee_outside_audience_sees_estimate(as_user, user, outing_id, refre
     assert refresh_row()["etaSeconds"] > 0
 
 
+def test_position_from_before_share_gives_no_estimate(clock, as_user, user, outing_id, refresh_row):
+    as_user(user).start_trip(as_user(user).create_outing())
+    as_user(user).send_fix()
+    clock.advance_time(minutes=30)
+
+    as_user(user).start_trip(outing_id)
+
+    assert refresh_row()["etaSeconds"] is None
+
+
 def test_stop_clears_estimate(as_user, user, share, refresh_row):
     refresh_row()
 

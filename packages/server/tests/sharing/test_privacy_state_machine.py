@@ -73,6 +73,13 @@ class PrivacyMachine(RuleBasedStateMachine):
     def list_users_except(self, excluded_id):
         return [self.users[user_id] for user_id in self.phones if user_id != excluded_id]
 
+    def unlist_cancelled_invitees(self, candidate_ids):
+        """The model does not track organisers, whose invitations a block cancels."""
+        for outing in self.model.outings:
+            for invitee_id in candidate_ids - outing.attendee_ids:
+                if self.phones[invitee_id].get(f"/outings/{outing.id}").is_error:
+                    outing.listed_ids.discard(invitee_id)
+
     @initialize(organiser_id=user_ids, excluded_id=user_ids, share_mode=share_modes)
     def start_outing_with_everyone_sharing(self, organiser_id, excluded_id, share_mode):
         self.create_outing(organiser_id, excluded_id=None)
@@ -161,6 +168,7 @@ class PrivacyMachine(RuleBasedStateMachine):
     def block_user(self, user_id, other_id):
         if self.phones[user_id].put(f"/blocks/{other_id}", leaveSharedCircles=True).is_success:
             self.model.blocks.add((user_id, other_id))
+            self.unlist_cancelled_invitees({user_id, other_id})
             if other_id in self.model.get_circle_peer_ids(user_id):
                 self.model.remove_circle_member(user_id)
 

@@ -91,6 +91,16 @@ def test_alert_is_withdrawn_when_fixes_resume(as_user, list_alerts_after, family
     assert list_alerts_after(family.parent, seconds=5) == []
 
 
+def test_alert_is_withdrawn_when_child_declares_arrival(
+    as_user, list_alerts_after, family, child_share
+):
+    list_alerts_after(family.parent, minutes=10)
+
+    as_user(family.child).post(f"/outings/{child_share['outingId']}/arrive")
+
+    assert list_alerts_after(family.parent, seconds=5) == []
+
+
 def test_unconfirmed_alert_is_emailed(
     runtime, clock, mailer, list_alerts_after, family, child_share
 ):

@@ -83,6 +83,16 @@ def test_parent_outside_audience_sees_no_position(can_see, as_user, family):
     assert not can_see(family.parent, family.child)
 
 
+def test_position_from_before_share_is_not_readable(clock, as_user, user, contact, outing_id):
+    as_user(user).start_trip(as_user(user).create_outing())
+    as_user(user).send_fix()
+    clock.advance_time(minutes=30)
+
+    as_user(user).start_trip(outing_id, [contact])
+
+    assert as_user(contact).get_position(user) is None
+
+
 def test_outsider_is_dropped_from_audience(as_user, user, outsider, outing_id):
     assert as_user(user).start_trip(outing_id, [outsider])["audience"] == []
 

@@ -62,8 +62,11 @@ def test_check_during_a_trip_reveals_no_position(as_user, client, session, famil
     assert as_user(family.adult).get("/positions").json() == []
 
 
-def test_check_opens_no_share_and_no_sos(as_user, family, check_id):
+def test_check_opens_no_share(as_user, family, check_id):
     assert as_user(family.parent).get("/shares").json() == []
+
+
+def test_check_starts_no_sos(as_user, family, check_id):
     assert as_user(family.adult).list_sos_events() == []
 
 

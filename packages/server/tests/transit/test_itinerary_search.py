@@ -2,7 +2,7 @@
 
 import pytest
 
-from sawa.adapters.routing import Walk
+from sawa.helpers.walks import Walk
 from tests.factories.feeds import (
     build_feed_files,
     build_trip,

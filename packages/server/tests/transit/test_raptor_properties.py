@@ -6,7 +6,7 @@ from random import Random
 
 import pytest
 
-from sawa.adapters.routing import Walk
+from sawa.helpers.walks import Walk
 from sawa.models.timetables import ScheduledTrip, ServiceCalendar, TransitFeed
 from sawa.region.gtfs.feed import build_stop_transfers
 from sawa.transit.index import build_index

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from typing import Protocol
 
 from sawa.helpers.geo import HasCoordinates, HasHeading
+from sawa.helpers.walks import Walk
 from sawa.models.outings import TravelMode
 from sawa.models.traffic import RoadClass
 from sawa.schemas.routing import DrivingSide, ManoeuvreModifier, ManoeuvreType
@@ -51,12 +52,6 @@ class RouteEdge(RoadEdge):
     length_meters: float
     # The time lost at the junction where the edge ends.
     turn_seconds: float
-
-
-@dataclass(frozen=True)
-class Walk:
-    duration_seconds: int
-    distance_meters: int
 
 
 class Router(Protocol):

@@ -7,7 +7,7 @@ from typing import Any
 
 import httpx2
 
-from sawa.adapters.routing import Directions, RoadEdge, Route, RouteEdge, Walk
+from sawa.adapters.routing import Directions, RoadEdge, Route, RouteEdge
 from sawa.adapters.valhalla_responses import (
     JsonObject,
     parse_error,
@@ -18,6 +18,7 @@ from sawa.adapters.valhalla_responses import (
 )
 from sawa.errors.routing import RoutingError
 from sawa.helpers.geo import HasCoordinates, HasHeading
+from sawa.helpers.walks import Walk
 from sawa.models.outings import TravelMode
 
 REQUEST_TIMEOUT_SECONDS = 3

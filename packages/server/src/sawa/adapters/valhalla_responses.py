@@ -2,9 +2,10 @@
 
 from typing import Any
 
-from sawa.adapters.routing import RoadEdge, RouteEdge, RouteStep, Walk
+from sawa.adapters.routing import RoadEdge, RouteEdge, RouteStep
 from sawa.errors.routing import NoRouteError, OutsideRegionError, RoutingError
 from sawa.helpers.geo import is_same_direction
+from sawa.helpers.walks import Walk
 from sawa.models.traffic import RoadClass
 from sawa.schemas.routing import DrivingSide, ManoeuvreModifier, ManoeuvreType
 

@@ -1,6 +1,7 @@
 """The error hierarchy. Every subclass's `code` is stable and appears in the OpenAPI file."""
 
 from http import HTTPStatus
+from uuid import UUID
 
 type ErrorParams = dict[str, str | int]
 
@@ -69,6 +70,11 @@ class AccountPendingError(ForbiddenError):
 
     def __init__(self) -> None:
         super().__init__("The account or the device is waiting for a parent's approval")
+
+
+class IdInUseError(ConflictError):
+    def __init__(self, client_generated_id: UUID) -> None:
+        super().__init__(f"id {client_generated_id} belongs to another resource")
 
 
 class LimitReachedError(ConflictError):

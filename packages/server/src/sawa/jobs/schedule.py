@@ -8,6 +8,7 @@ from sawa.jobs.estimates import refresh_estimates
 from sawa.jobs.notification_emails import send_notification_emails
 from sawa.jobs.sign_in_codes import retry_unsent_sign_in_codes, send_sign_in_code
 from sawa.jobs.traffic import REGION_QUEUE, refresh_live_traffic
+from sawa.services.account_deletion import erase_expired_pending_children
 from sawa.services.device_sessions import delete_idle_sessions
 from sawa.services.errands.cleanup import delete_old_errands
 from sawa.services.invite_codes import delete_expired_join_codes
@@ -29,7 +30,7 @@ from sawa.services.sos.lifecycle import delete_expired_sos_events
 from sawa.services.traffic.samples import delete_expired_samples
 from sawa.services.transit.trips import delete_finished_transit_trips
 
-ESTIMATE_INTERVAL = timedelta(seconds=2)
+ESTIMATE_CHECK_INTERVAL = timedelta(seconds=2)
 DEADLINE_INTERVAL = timedelta(seconds=5)
 TRAFFIC_INTERVAL = timedelta(seconds=10)
 SIGNAL_CHECK_INTERVAL = timedelta(seconds=15)
@@ -42,7 +43,7 @@ JOBS = [
     Job(wrap_in_transaction(send_sos_reminders), DEADLINE_INTERVAL),
     Job(wrap_in_transaction(report_lost_child_signals), SIGNAL_CHECK_INTERVAL),
     Job(wrap_in_transaction(withdraw_obsolete_signal_alerts), SIGNAL_CHECK_INTERVAL),
-    Job(refresh_estimates, ESTIMATE_INTERVAL),
+    Job(refresh_estimates, ESTIMATE_CHECK_INTERVAL),
     Job(refresh_live_traffic, TRAFFIC_INTERVAL, REGION_QUEUE),
     Job(wrap_in_transaction(delete_expired_samples), TRAFFIC_INTERVAL),
     Job(wrap_in_transaction(stop_expired_shares), DEADLINE_INTERVAL),
@@ -54,6 +55,7 @@ JOBS = [
     Job(wrap_in_transaction(delete_expired_sos_events), PURGE_INTERVAL),
     Job(wrap_in_transaction(delete_expired_delivery_checks), PURGE_INTERVAL),
     Job(wrap_in_transaction(delete_idle_sessions), PURGE_INTERVAL),
+    Job(wrap_in_transaction(erase_expired_pending_children), PURGE_INTERVAL),
     Job(wrap_in_transaction(delete_old_errands), PURGE_INTERVAL),
     Job(wrap_in_transaction(delete_stopped_shares), PURGE_INTERVAL),
     Job(wrap_in_transaction(delete_finished_home_trips), PURGE_INTERVAL),

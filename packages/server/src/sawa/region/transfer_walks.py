@@ -1,7 +1,8 @@
 """Computes the walks between a feed's stops, once per import."""
 
-from sawa.adapters.routing import Router, Walk
+from sawa.adapters.routing import Router
 from sawa.errors.routing import RegionError, RoutingError
+from sawa.helpers.walks import Walk
 from sawa.models.timetables import TransitStop
 from sawa.region.gtfs.feed import GtfsFeed, TransferWalks
 from sawa.services.transit.walks import compute_stop_walks

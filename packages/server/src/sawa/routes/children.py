@@ -46,9 +46,13 @@ def revoke_child_sessions(child_id: UUID, session: SessionDep, user: UserDep, no
 
 @router.put("/{child_id}/parent", status_code=HTTPStatus.NO_CONTENT)
 def reassign_child(
-    child_id: UUID, request: ChildReassignmentRequest, session: SessionDep, user: UserDep
+    child_id: UUID,
+    request: ChildReassignmentRequest,
+    session: SessionDep,
+    user: UserDep,
+    now: NowDep,
 ) -> None:
-    children.reassign_child(session, user.id, child_id, request.parent_id)
+    children.reassign_child(session, user.id, child_id, request.parent_id, now)
 
 
 @router.delete("/{child_id}", status_code=HTTPStatus.NO_CONTENT)

@@ -2,13 +2,12 @@
 
 from datetime import datetime
 
-from sqlmodel import Session, SQLModel, bindparam, col, delete, func, select, update
+from sqlmodel import Session, SQLModel, bindparam, col, delete, exists, select
 
 from sawa.models.approvals import Approval
 from sawa.models.notifications import Notification
 from sawa.models.outings import Outing, Participant
-from sawa.models.sessions import SignInChallenge
-from sawa.models.shares import LocationShare
+from sawa.models.sessions import DeviceSession, SignInChallenge
 from sawa.models.users import User, UserStatus
 from sawa.services.account_lock import acquire_account_lock
 from sawa.services.approvals.requests import delete_approvals
@@ -16,11 +15,12 @@ from sawa.services.authentication import Caller
 from sawa.services.circles.access import find_circle_ids, require_adult
 from sawa.services.circles.removal import end_membership
 from sawa.services.device_sessions import revoke_session, revoke_sessions
-from sawa.services.errands.cleanup import detach_former_member
+from sawa.services.errands.cleanup import detach_from_errands
 from sawa.services.notifications import withdraw_matching_notifications
 from sawa.services.outings.participation import remove_participant
 from sawa.services.profiles import publish_profile_change
 from sawa.services.rate_limits import delete_rate_counters
+from sawa.services.shares.lifecycle import remove_from_audiences
 from sawa.services.shares.lock import acquire_sharing_lock
 
 # Deletes what deleting the user row would cascade to, in every table.
@@ -40,22 +40,18 @@ def erase_account(session: Session, user: User, now: datetime) -> None:
     revoke_sessions(session, user.id, now)
     organised_outing_ids = select(Outing.id).where(Outing.organiser_id == user.id)
     delete_approvals(session, col(Approval.outing_id).in_(organised_outing_ids))
+    for participant in session.exec(select(Participant).filter_by(user_id=user.id)).all():
+        remove_participant(session, participant, now)
     delete_approvals(
         session, (col(Approval.user_id) == user.id) | (col(Approval.other_user_id) == user.id)
     )
-    for participant in session.exec(select(Participant).filter_by(user_id=user.id)).all():
-        remove_participant(session, participant, now)
-    session.exec(
-        update(LocationShare)
-        .where(col(LocationShare.audience).contains([user.id]))
-        .values(audience=func.array_remove(LocationShare.audience, user.id))
-    )
+    remove_from_audiences(session, user.id)
     session.exec(delete(SignInChallenge).filter_by(email=user.email))
     withdraw_matching_notifications(session, col(Notification.actor_id) == user.id)
     delete_rate_counters(session, user.id)
     session.flush()
     session.connection().execute(DELETE_OWNED_ROWS_STATEMENT, {"deleted_id": user.id})
-    detach_former_member(session, user.id)
+    detach_from_errands(session, user.id)
     user.sqlmodel_update(User(id=user.id, status=UserStatus.DELETED, created_at=now))
 
 
@@ -67,6 +63,17 @@ def delete_own_account(session: Session, user: User, now: datetime) -> None:
     for circle_id in find_circle_ids(session, user.id):
         end_membership(session, circle_id, user.id, now)
     erase_account(session, user, now)
+
+
+def erase_expired_pending_children(session: Session, now: datetime) -> None:
+    """The request for approval is deleted with the child's idle session, so nobody can decide."""
+    statement = select(User).where(
+        col(User.parent_id).is_not(None),
+        User.status == UserStatus.PENDING_APPROVAL,
+        ~exists().where(col(DeviceSession.user_id) == User.id),
+    )
+    for child in session.exec(statement).all():
+        erase_account(session, child, now)
 
 
 def sign_out(session: Session, caller: Caller, now: datetime) -> None:

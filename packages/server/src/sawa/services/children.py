@@ -54,7 +54,10 @@ def revoke_child_sessions(session: Session, parent_id: UUID, child_id: UUID, now
     revoke_sessions(session, get_circle_child(session, parent_id, child_id).id, now)
 
 
-def reassign_child(session: Session, parent_id: UUID, child_id: UUID, new_parent_id: UUID) -> None:
+def reassign_child(
+    session: Session, parent_id: UUID, child_id: UUID, new_parent_id: UUID, now: datetime
+) -> None:
+    """The previous parent's device codes become void, with any phone that awaits approval."""
     acquire_sharing_lock(session)
     if get_circle_child(session, parent_id, child_id).parent_id == new_parent_id:
         return
@@ -63,6 +66,7 @@ def reassign_child(session: Session, parent_id: UUID, child_id: UUID, new_parent
     require_parent(session, circle_id, new_parent_id)
     child.parent_id = new_parent_id
     session.exec(delete(ChildInvite).filter_by(child_id=child_id))
+    revoke_sessions(session, child_id, now, col(DeviceSession.is_pending).is_(True))
     publish_circle_change(session, circle_id)
 
 

@@ -4,7 +4,7 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ColumnElement
-from sqlmodel import Session, and_, col, delete, or_, select, tuple_
+from sqlmodel import Session, and_, col, delete, or_, select
 
 from sawa.errors.base import LimitReachedError, NotFoundError
 from sawa.errors.circles import OwnCodeError
@@ -24,7 +24,7 @@ from sawa.services.circles.access import get_child_circle_id
 from sawa.services.events import publish_change
 from sawa.services.notifications import notify_users, withdraw_notifications
 from sawa.services.profiles import require_display_name
-from sawa.services.relationships import find_blocked_ids, find_contact_ids
+from sawa.services.relationships import find_blocked_ids, find_contact_ids, is_pair_in_any_order
 from sawa.services.shares.lock import acquire_sharing_lock
 from sawa.services.user_summaries import build_user_summaries
 
@@ -33,15 +33,15 @@ CONTACT_RESOURCES = (ResourceName.CONTACTS, ResourceName.CONVERSATIONS)
 
 
 def is_contact_between(first_id: UUID, second_id: UUID) -> ColumnElement[bool]:
-    pairs = [(first_id, second_id), (second_id, first_id)]
-    return tuple_(col(Contact.owner_id), col(Contact.contact_id)).in_(pairs)
+    columns = (col(Contact.owner_id), col(Contact.contact_id))
+    return is_pair_in_any_order(columns, first_id, second_id)
 
 
 def is_approval_between(first_id: UUID, second_id: UUID) -> ColumnElement[bool]:
-    pairs = [(first_id, second_id), (second_id, first_id)]
+    columns = (col(Approval.user_id), col(Approval.other_user_id))
     return and_(
         col(Approval.kind) == ApprovalKind.CONTACT,
-        tuple_(col(Approval.user_id), col(Approval.other_user_id)).in_(pairs),
+        is_pair_in_any_order(columns, first_id, second_id),
     )
 
 
@@ -161,11 +161,12 @@ def accept_contact(session: Session, user: User, requester_id: UUID, now: dateti
 def remove_contact(session: Session, user_id: UUID, other_id: UUID) -> None:
     """Delete the contact or the request between the two. A block stays."""
     acquire_sharing_lock(session)
-    session.exec(
+    result = session.exec(
         delete(Contact).where(
             is_contact_between(user_id, other_id), col(Contact.state) != ContactState.BLOCKED
         )
     )
-    delete_approvals(session, is_approval_between(user_id, other_id))
-    withdraw_request_notifications(session, user_id, other_id)
-    publish_change(session, [user_id, other_id], *CONTACT_RESOURCES)
+    if result.rowcount:
+        delete_approvals(session, is_approval_between(user_id, other_id))
+        withdraw_request_notifications(session, user_id, other_id)
+        publish_change(session, [user_id, other_id], *CONTACT_RESOURCES)

@@ -15,7 +15,7 @@ from sawa.schemas.shares import EtaEvent
 from sawa.services.events import publish_events
 from sawa.services.shares.lock import acquire_shared_sharing_lock
 from sawa.services.shares.responses import IS_PARTICIPANT_OF_SHARE
-from sawa.services.shares.visibility import ESTIMATE_VIEWER_IDS, is_share_open
+from sawa.services.shares.visibility import ESTIMATE_VIEWER_IDS, IS_POSITION_OF_SHARE, is_share_open
 
 ESTIMATE_INTERVAL = timedelta(seconds=60)
 ESTIMATE_DISTANCE_METERS = 200
@@ -69,7 +69,7 @@ def list_due_estimates(session: Session, now: datetime) -> list[DueEstimate]:
         .select_from(LocationShare)
         .join(Participant, IS_PARTICIPANT_OF_SHARE)
         .join(Outing, col(Outing.id) == LocationShare.outing_id)
-        .join(Position, col(Position.user_id) == LocationShare.user_id)
+        .join(Position, IS_POSITION_OF_SHARE)
         .where(is_share_open(now), ~has_itinerary)
     )
     return [
@@ -93,7 +93,7 @@ def record_estimates(session: Session, estimates: Collection[Estimate], now: dat
         select(LocationShare.id, ESTIMATE_VIEWER_IDS, Participant, Position)
         .select_from(LocationShare)
         .join(Participant, IS_PARTICIPANT_OF_SHARE)
-        .outerjoin(Position, col(Position.user_id) == LocationShare.user_id)
+        .outerjoin(Position, IS_POSITION_OF_SHARE)
         .where(col(LocationShare.id).in_(estimates_by_share_id), is_share_open(now))
     )
     addressed_events = []

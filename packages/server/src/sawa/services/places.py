@@ -17,6 +17,8 @@ from sawa.services.regions import find_region
 
 MAX_RESULT_COUNT = 10
 MIN_WORD_SIMILARITY = 0.4
+# Any two words with the same two first letters, such as "park" and "passage", share two trigrams.
+MIN_SHARED_TRIGRAM_COUNT = 3
 # A score is the word similarity (0 to 1) of the whole text, adjusted by these weights.
 NAME_WORD_SIMILARITY_WEIGHT = 0.3
 NAME_SIMILARITY_WEIGHT = 0.2
@@ -32,6 +34,13 @@ HOUSE_NUMBER_PATTERN = re.compile(r"\b\d+")
 
 def list_house_numbers(search_text: str) -> list[str]:
     return HOUSE_NUMBER_PATTERN.findall(search_text)
+
+
+def compute_similarity_threshold(query: str) -> float:
+    """Raise MIN_WORD_SIMILARITY for a short `query`, whose n letters give n + 1 trigrams."""
+    required_count = min(MIN_SHARED_TRIGRAM_COUNT, len(query))
+    # Half a trigram of margin keeps rounding from refusing exactly `required_count`.
+    return max(MIN_WORD_SIMILARITY, (required_count - 0.5) / (len(query) + 1))
 
 
 def build_distance_expression(
@@ -91,8 +100,8 @@ def search_places(
     if not query or region is None:
         return []
     origin = request.near or LatLng(region.center_lat, region.center_lng)
-    threshold = func.set_config("pg_trgm.word_similarity_threshold", str(MIN_WORD_SIMILARITY), True)
-    session.exec(select(threshold))
+    threshold = str(compute_similarity_threshold(query))
+    session.exec(select(func.set_config("pg_trgm.word_similarity_threshold", threshold, True)))
     places = session.exec(
         select(Place)
         .where(build_match_condition(query))

@@ -1,10 +1,11 @@
 """Read-only queries on how users are related: circles, contacts, blocks and outings."""
 
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, SQLColumnExpression
 from sqlalchemy.orm import aliased
-from sqlmodel import Session, col, exists, or_, select, union
+from sqlmodel import Session, col, exists, or_, select, tuple_, union
 from sqlmodel.sql.expression import SelectOfScalar
 
 from sawa.models.circles import CircleMember, CircleRole
@@ -49,6 +50,14 @@ def are_outing_peers(
     return peer_ids.where(col(PeerParticipation.user_id) == second_id).exists()
 
 
+def is_pair_in_any_order(
+    columns: tuple[SQLColumnExpression[Any], SQLColumnExpression[Any]],
+    first_id: UUID,
+    second_id: UUID,
+) -> ColumnElement[bool]:
+    return tuple_(*columns).in_([(first_id, second_id), (second_id, first_id)])
+
+
 def has_contact_row(
     owner_id: UserIdExpression, contact_id: UserIdExpression, condition: ColumnElement[bool]
 ) -> ColumnElement[bool]:
@@ -79,12 +88,10 @@ def find_parent_ids(session: Session, child_id: UUID) -> set[UUID]:
     return set(session.exec(peer_ids.where(CircleMember.role == CircleRole.PARENT)))
 
 
-def find_contact_ids(session: Session, user_id: UUID) -> set[UUID]:
-    """Return the accepted contacts of `user_id`."""
-    statement = select(Contact.contact_id).where(
-        Contact.owner_id == user_id, Contact.state == ContactState.ACCEPTED
-    )
-    return set(session.exec(statement))
+def find_contact_ids(
+    session: Session, user_id: UUID, state: ContactState = ContactState.ACCEPTED
+) -> set[UUID]:
+    return set(session.exec(select(Contact.contact_id).filter_by(owner_id=user_id, state=state)))
 
 
 def find_blocked_ids(session: Session, user_id: UUID) -> set[UUID]:

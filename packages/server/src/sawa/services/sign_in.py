@@ -77,8 +77,9 @@ def sign_in_with_email(
         raise CodeExpiredError("The challenge is unknown or expired")
     if challenge.session_id not in (None, session_id):
         raise CodeExpiredError("The code is already used")
-    check_code(session, challenge, request.code, secret_key, now)
+    # Otherwise this is a replay, which its secret request id authenticates. It uses no attempt.
     if challenge.session_id is None:
+        check_code(session, challenge, request.code, secret_key, now)
         challenge.session_id = session_id
         user = session.exec(select(User).where(User.email == challenge.email)).first()
         if user is None:

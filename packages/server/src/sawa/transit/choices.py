@@ -3,10 +3,11 @@
 from collections.abc import Mapping
 from dataclasses import dataclass
 
+from sawa.helpers.walks import Walk
 from sawa.transit.index import TimetableIndex
 from sawa.transit.network import Network, Ride, reverse_ride
 from sawa.transit.raptor import Label, Query, find_earliest_arrivals
-from sawa.transit.timetable import BOARDING_BUFFER_SECONDS, Walk
+from sawa.transit.timetable import BOARDING_BUFFER_SECONDS
 
 CHOICE_COUNT = 3
 MAX_SEARCH_COUNT = 10

@@ -2,20 +2,15 @@
 
 from datetime import UTC, datetime, timedelta
 from itertools import pairwise
-from typing import NamedTuple
 
 from sawa.helpers.geo import HasCoordinates
+from sawa.helpers.walks import Walk
 from sawa.schemas.base import GeoPoint
 from sawa.schemas.transit import Itinerary, ItineraryLeg, RideLeg, RideStop, WalkLeg
 from sawa.transit.choices import Journey, StopWalks
 from sawa.transit.index import TimetableIndex
 from sawa.transit.network import Ride
-from sawa.transit.timetable import BOARDING_BUFFER_SECONDS, Walk
-
-
-class TransferWalk(NamedTuple):
-    duration_seconds: int
-    distance_meters: int
+from sawa.transit.timetable import BOARDING_BUFFER_SECONDS
 
 
 def build_itinerary(
@@ -50,9 +45,7 @@ def build_itinerary(
 def get_transfer_walk(index: TimetableIndex, from_stop_id: str, to_stop_id: str) -> Walk:
     transfers = index.transfers[from_stop_id]
     transfer_index = transfers.to_stop_ids.index(to_stop_id)
-    return TransferWalk(
-        transfers.walk_seconds[transfer_index], transfers.walk_meters[transfer_index]
-    )
+    return Walk(transfers.walk_seconds[transfer_index], transfers.walk_meters[transfer_index])
 
 
 def build_walk_leg(

@@ -1,11 +1,11 @@
 """A spatial index of stops."""
 
-import math
 from collections.abc import Sequence
 
 from shapely import Point, STRtree, box
 
-from sawa.helpers.geo import EARTH_RADIUS_METERS, HasCoordinates, compute_distance_meters
+from sawa.helpers.geo import HasCoordinates, compute_distance_meters
+from sawa.helpers.projection import compute_bounds
 from sawa.models.timetables import TransitStop
 
 
@@ -16,14 +16,8 @@ class StopLocator:
 
     def find_stops(self, center: HasCoordinates, radius_meters: float) -> list[TransitStop]:
         """Return the stops within `radius_meters` of `center`, nearest first."""
-        lat_span = math.degrees(radius_meters / EARTH_RADIUS_METERS)
-        lng_span = lat_span / math.cos(math.radians(center.lat))
-        bounds = box(
-            center.lng - lng_span,
-            center.lat - lat_span,
-            center.lng + lng_span,
-            center.lat + lat_span,
-        )
+        (south, west), (north, east) = compute_bounds([center], radius_meters)
+        bounds = box(west, south, east, north)
         candidates = sorted(
             (compute_distance_meters(center, self._stops[index]), int(index))
             for index in self._tree.query(bounds)

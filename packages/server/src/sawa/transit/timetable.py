@@ -3,7 +3,6 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta
-from typing import Protocol
 from zoneinfo import ZoneInfo
 
 from sawa.models.timetables import (
@@ -17,14 +16,6 @@ from sawa.models.timetables import (
 SECONDS_PER_DAY = 86_400
 # A rider is at the stop this long before each departure.
 BOARDING_BUFFER_SECONDS = 60
-
-
-class Walk(Protocol):
-    @property
-    def duration_seconds(self) -> int: ...
-
-    @property
-    def distance_meters(self) -> int: ...
 
 
 @dataclass(frozen=True)

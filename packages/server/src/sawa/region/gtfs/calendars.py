@@ -53,14 +53,14 @@ def read_calendars(archive: FeedArchive) -> dict[str, ServiceCalendar]:
     return calendars
 
 
-def normalise_id(text: str) -> str:
+def normalize_id(text: str) -> str:
     return unicodedata.normalize("NFKC", text).casefold().rstrip(".")
 
 
 def refuse_mistyped_service_id(row: Row, service_id: str, known_ids: Iterable[str]) -> None:
     """Ids match exactly, so a mistyped cancellation would leave the real service running."""
     for known_id in known_ids:
-        if normalise_id(known_id) == normalise_id(service_id):
+        if normalize_id(known_id) == normalize_id(service_id):
             raise row.build_error(
                 f"service_id {service_id!r} is not defined; expected {known_id!r}"
             )

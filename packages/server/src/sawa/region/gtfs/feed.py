@@ -6,6 +6,7 @@ from datetime import date, datetime
 from pathlib import Path
 from zoneinfo import ZoneInfo
 
+from sawa.helpers.walks import Walk
 from sawa.models.timetables import (
     ScheduledTrip,
     ServiceCalendar,
@@ -17,12 +18,7 @@ from sawa.region.gtfs.archive import FeedArchive, GtfsError, open_feed_archive
 from sawa.region.gtfs.calendars import read_calendars, read_time_zone
 from sawa.region.gtfs.stops import TransferRules, read_locations, read_transfer_rules
 from sawa.region.gtfs.trips import read_trips
-from sawa.transit.timetable import (
-    BOARDING_BUFFER_SECONDS,
-    Timetable,
-    Walk,
-    find_last_service_date,
-)
+from sawa.transit.timetable import BOARDING_BUFFER_SECONDS, Timetable, find_last_service_date
 
 # By the id of each walkable stop: the walks to the stops near it, itself included.
 type TransferWalks = Mapping[str, Mapping[str, Walk]]

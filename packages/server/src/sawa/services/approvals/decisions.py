@@ -19,7 +19,7 @@ from sawa.services.circles.membership import admit_adult
 from sawa.services.device_sessions import revoke_session
 from sawa.services.outings.access import publish_outing_change
 from sawa.services.outings.child_consent import grant_consents
-from sawa.services.outings.invitations import admit_invitee
+from sawa.services.outings.invitations import admit_invitees
 from sawa.services.outings.responses import load_participants
 from sawa.services.shares.lock import acquire_sharing_lock
 from sawa.services.user_summaries import build_user_summaries
@@ -73,7 +73,7 @@ def decide_outing_approval(
     outing = session.get_one(Outing, outing_id)
     if is_approved and outing.closes_at > now:
         grant_consents(session, outing_id, invitee_id, child_id)
-        admit_invitee(session, outing, invitee_id, now)
+        admit_invitees(session, outing, [invitee_id], now)
     else:
         delete_approvals(
             session, col(Approval.outing_id) == outing_id, col(Approval.other_user_id) == invitee_id

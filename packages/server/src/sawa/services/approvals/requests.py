@@ -13,6 +13,7 @@ from sawa.schemas.resources import ResourceName
 from sawa.services.events import publish_change
 from sawa.services.notifications import notify_users, withdraw_notifications
 from sawa.services.profiles import require_display_name
+from sawa.services.relationships import is_neither_blocked
 
 # Any parent of the circle decides the other kinds.
 OWN_PARENT_KINDS = [ApprovalKind.CHILD_ACCOUNT, ApprovalKind.CHILD_DEVICE]
@@ -22,6 +23,7 @@ IS_APPROVER = and_(
     col(CircleMember.circle_id) == Approval.circle_id,
     col(CircleMember.role) == CircleRole.PARENT,
     or_(col(Approval.kind).not_in(OWN_PARENT_KINDS), col(User.parent_id) == CircleMember.user_id),
+    is_neither_blocked(col(Approval.user_id), col(CircleMember.user_id)),
 )
 
 

@@ -5,11 +5,11 @@ from uuid import NAMESPACE_URL, UUID, uuid5
 
 from sqlmodel import Session, col
 
-from sawa.models.chat import Message
+from sawa.models.chat import ConversationType, Message
 from sawa.models.notifications import Notification
 from sawa.models.users import User
 from sawa.schemas.chat import MessageNotification
-from sawa.services.chat.membership import Membership
+from sawa.services.chat.membership import Membership, format_conversation_id
 from sawa.services.notifications import (
     notify_users,
     withdraw_matching_notifications,
@@ -56,3 +56,11 @@ def withdraw_read_notification(
         col(Notification.subject_id) == derive_subject_id(conversation_id),
         col(Notification.created_at) <= read_until,
     )
+
+
+def withdraw_group_notification(
+    session: Session, user_id: UUID, conversation_type: ConversationType, ref_id: UUID
+) -> None:
+    """Withdraw the notification of the outing or circle `ref_id` from a former member."""
+    subject_id = derive_subject_id(format_conversation_id(conversation_type, ref_id))
+    withdraw_notifications(session, "message_received", subject_id, [user_id])

@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session, bindparam, col, func
 
-from sawa.errors.base import ConflictError
+from sawa.errors.base import IdInUseError
 from sawa.models.chat import Conversation, ConversationType, Message
 from sawa.models.users import User
 from sawa.schemas.chat import MessageEvent, MessageResponse, MessageSendEvent
@@ -55,7 +55,7 @@ def build_message_event(message: Message) -> MessageEvent:
 def confirm_replay(session: Session, sender: User, event: MessageSendEvent) -> None:
     message = session.get_one(Message, event.id)
     if (message.sender_id, message.conversation_id) != (sender.id, event.conversation_id):
-        raise ConflictError(f"id {event.id} is in use")
+        raise IdInUseError(event.id)
     publish_event(session, [sender.id], build_message_event(message))
 
 

@@ -7,14 +7,16 @@ from sqlmodel import Session, col, delete, select
 
 from sawa.errors.circles import ChildrenRemainError, ChildRestrictedError
 from sawa.models.approvals import Approval, ApprovalKind
+from sawa.models.chat import ConversationType
 from sawa.models.circles import Circle, CircleMember, CircleRole
 from sawa.models.join_codes import ChildInvite, InviteCode
 from sawa.models.outings import Outing, Participant
 from sawa.models.shares import LocationShare
 from sawa.models.users import User, UserRole
+from sawa.services.chat.notifications import withdraw_group_notification
 from sawa.services.circles.access import find_member_ids, require_parent
 from sawa.services.circles.membership import publish_circle_change
-from sawa.services.errands.cleanup import detach_former_member
+from sawa.services.errands.cleanup import detach_from_errands
 from sawa.services.notifications import withdraw_notifications, withdraw_notifications_between
 from sawa.services.outings.child_consent import find_missing_consents
 from sawa.services.outings.participation import leave_outing
@@ -106,7 +108,8 @@ def end_membership(session: Session, circle_id: UUID, user_id: UUID, now: dateti
     separate_from_children(session, user_id, former_peer_ids, now)
     withdraw_notifications_between(session, user_id, former_peer_ids)
     withdraw_approval_notifications(session, circle_id, user_id)
-    detach_former_member(session, user_id)
+    withdraw_group_notification(session, user_id, ConversationType.CIRCLE, circle_id)
+    detach_from_errands(session, user_id)
     circle = session.get_one(Circle, circle_id)
     if circle.owner_id == user_id:
         transfer_or_delete_circle(session, circle)

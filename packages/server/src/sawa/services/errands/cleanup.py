@@ -13,7 +13,7 @@ from sawa.services.notifications import withdraw_matching_notifications
 CLOSED_ERRAND_RETENTION = timedelta(days=30)
 
 
-def detach_former_member(session: Session, user_id: UUID) -> None:
+def detach_from_errands(session: Session, user_id: UUID) -> None:
     """In the circles that `user_id` has left, reopen their errands and withdraw notifications."""
     is_hidden = ~is_errand_visible(user_id)
     session.exec(

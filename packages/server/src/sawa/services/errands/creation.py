@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session, col, func, select
 
-from sawa.errors.base import ConflictError, LimitReachedError
+from sawa.errors.base import IdInUseError, LimitReachedError
 from sawa.models.errands import Errand
 from sawa.models.users import User
 from sawa.schemas.errands import ErrandCreateRequest, ErrandResponse
@@ -40,7 +40,7 @@ def create_errand(
     )
     errand = session.get_one(Errand, request.id)
     if (errand.requester_id, errand.circle_id) != (user.id, request.circle_id):
-        raise ConflictError(f"The id {request.id} belongs to another errand")
+        raise IdInUseError(request.id)
     if inserted_id is not None:
         if count_unfinished_errands(session, errand.circle_id) > MAX_UNFINISHED_COUNT:
             raise LimitReachedError("unfinished errands of a circle", MAX_UNFINISHED_COUNT)

@@ -1,5 +1,6 @@
 """The rule that a child is listed with someone outside the circle only by a parent's consent."""
 
+from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
@@ -9,7 +10,7 @@ from sqlmodel import Session, col, exists, select
 from sawa.models.approvals import Approval, ApprovalKind, OutingConsent
 from sawa.models.outings import Outing
 from sawa.models.users import User, UserRole
-from sawa.services.approvals.requests import request_approval
+from sawa.services.approvals.requests import delete_approvals, request_approval
 from sawa.services.circles.access import get_child_circle_id
 from sawa.services.outings.access import find_participant_ids
 from sawa.services.relationships import are_circle_peers, find_parent_ids
@@ -68,3 +69,19 @@ def request_consents(session: Session, outing: Outing, invitee_id: UUID, now: da
         )
         request_approval(session, approval)
     return is_approval_needed
+
+
+def list_child_invitation_approvals(session: Session, outing_id: UUID) -> Sequence[Approval]:
+    """Return the requests that, once approved, list a child with every participant."""
+    return session.exec(
+        select(Approval).where(
+            Approval.outing_id == outing_id, Approval.user_id == Approval.other_user_id
+        )
+    ).all()
+
+
+def renew_approval(session: Session, approval: Approval, now: datetime) -> None:
+    """Replace `approval` under a new id, so that a decision on the previous one has no effect."""
+    replacement = Approval(**approval.model_dump(exclude={"id", "created_at"}), created_at=now)
+    delete_approvals(session, col(Approval.id) == approval.id)
+    request_approval(session, replacement)

@@ -1,6 +1,7 @@
 """Checks who may be invited, and lists invitees in an outing."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
+from contextlib import suppress
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -9,9 +10,11 @@ from sqlmodel import Session, col, select
 from sawa.errors.base import LimitReachedError
 from sawa.errors.circles import ChildRestrictedError
 from sawa.errors.outings import InviteNotAllowedError
+from sawa.models.approvals import Approval
 from sawa.models.outings import Outing, Participant, ParticipantStatus
 from sawa.models.users import InvitePolicy, User, UserRole, UserSettings
 from sawa.schemas.outings import MAX_PARTICIPANT_COUNT
+from sawa.services.approvals.requests import delete_approvals
 from sawa.services.outings.access import (
     find_participant_ids,
     lock_organised_outing,
@@ -19,7 +22,11 @@ from sawa.services.outings.access import (
     require_not_closed,
     require_not_home_trip,
 )
-from sawa.services.outings.child_consent import request_consents
+from sawa.services.outings.child_consent import (
+    list_child_invitation_approvals,
+    renew_approval,
+    request_consents,
+)
 from sawa.services.outings.notifications import notify_from_organiser
 from sawa.services.rate_limits import RateLimit, enforce_rate_limit
 from sawa.services.relationships import find_circle_peer_ids, find_contact_ids
@@ -27,8 +34,8 @@ from sawa.services.relationships import find_circle_peer_ids, find_contact_ids
 INVITATION_LIMIT = RateLimit("outing_invitations", 60, timedelta(hours=1))
 
 
-def load_invitees(session: Session, organiser: User, invitee_ids: set[UUID]) -> list[User]:
-    """Return the invitees, adults first, or refuse the whole list if one may not be invited."""
+def check_invitees(session: Session, organiser: User, invitee_ids: set[UUID]) -> list[UUID]:
+    """Return `invitee_ids`, adults first, or refuse them all if one may not be invited."""
     outsider_ids = invitee_ids - find_circle_peer_ids(session, organiser.id)
     if outsider_ids and organiser.role == UserRole.CHILD:
         raise ChildRestrictedError("A child can invite circle members only")
@@ -46,7 +53,7 @@ def load_invitees(session: Session, organiser: User, invitee_ids: set[UUID]) -> 
             raise InviteNotAllowedError(
                 f"User {invitee.id} has invitePolicy circle", {"name": invitee.display_name or ""}
             )
-    return [invitee for invitee, _invite_policy in rows]
+    return [invitee.id for invitee, _invite_policy in rows]
 
 
 def admit_invitee(session: Session, outing: Outing, invitee_id: UUID, now: datetime) -> None:
@@ -66,12 +73,40 @@ def admit_invitee(session: Session, outing: Outing, invitee_id: UUID, now: datet
     notify_from_organiser(session, outing, [invitee_id], "outing_invitation", now)
 
 
+def admit_invitees(
+    session: Session, outing: Outing, invitee_ids: Sequence[UUID], now: datetime
+) -> None:
+    """A parent who has yet to decide for a child is asked again if this lists an outsider."""
+    waiting_approvals = list_child_invitation_approvals(session, outing.id)
+    previous_ids = find_participant_ids(session, outing.id)
+    for invitee_id in invitee_ids:
+        admit_invitee(session, outing, invitee_id, now)
+    admitted_ids = find_participant_ids(session, outing.id) - previous_ids
+    for approval in waiting_approvals:
+        if admitted_ids - find_circle_peer_ids(session, approval.user_id) - {approval.user_id}:
+            renew_approval(session, approval, now)
+
+
+def release_withheld_invitations(
+    session: Session, outing: Outing, child_id: UUID, now: datetime
+) -> None:
+    """Admit the invitees who wait for a parent of `child_id`, who is no longer listed."""
+    is_for_child = (col(Approval.outing_id) == outing.id) & (col(Approval.user_id) == child_id)
+    invitee_ids = session.exec(select(Approval.other_user_id).where(is_for_child)).all()
+    delete_approvals(session, is_for_child)
+    if outing.closes_at <= now:
+        return
+    for invitee_id in filter(None, invitee_ids):
+        # A full outing must not keep the child from leaving.
+        with suppress(LimitReachedError):
+            admit_invitees(session, outing, [invitee_id], now)
+
+
 def add_invitees(
     session: Session, outing: Outing, organiser: User, invitee_ids: Collection[UUID], now: datetime
 ) -> None:
     new_ids = set(invitee_ids) - find_participant_ids(session, outing.id)
-    for invitee in load_invitees(session, organiser, new_ids):
-        admit_invitee(session, outing, invitee.id, now)
+    admit_invitees(session, outing, check_invitees(session, organiser, new_ids), now)
     publish_outing_change(session, outing.id)
 
 

@@ -1,17 +1,27 @@
-"""Notifies participants of what the organiser did."""
+"""Notifies participants of what the organiser did, and withdraws an outing's notifications."""
 
 from collections.abc import Collection
 from datetime import datetime
+from typing import get_args
 from uuid import UUID
 
-from sqlmodel import Session
+from sqlmodel import Session, col
 
-from sawa.models.outings import Outing
+from sawa.models.chat import ConversationType
+from sawa.models.notifications import Notification
+from sawa.models.outings import Outing, Participant
 from sawa.models.users import User
 from sawa.schemas.outings import OutingNotification, OutingNotificationType
-from sawa.services.notifications import notify_users, withdraw_notifications
+from sawa.services.chat.notifications import withdraw_group_notification
+from sawa.services.notifications import (
+    notify_users,
+    withdraw_matching_notifications,
+    withdraw_notifications,
+)
 from sawa.services.profiles import require_display_name
 from sawa.services.relationships import find_blocked_ids
+
+OUTING_NOTIFICATION_TYPES = [*get_args(OutingNotificationType), "arrival", "trip_started"]
 
 
 def notify_from_organiser(
@@ -40,3 +50,15 @@ def notify_from_organiser(
         now=now,
         lifetime=outing.closes_at - now,
     )
+
+
+def withdraw_outing_notifications(session: Session, participant: Participant) -> None:
+    """Withdraw everything about the outing and its chat from one who declines or leaves."""
+    user_id, outing_id = participant.user_id, participant.outing_id
+    withdraw_matching_notifications(
+        session,
+        col(Notification.user_id) == user_id,
+        col(Notification.subject_id) == outing_id,
+        col(Notification.type).in_(OUTING_NOTIFICATION_TYPES),
+    )
+    withdraw_group_notification(session, user_id, ConversationType.OUTING, outing_id)

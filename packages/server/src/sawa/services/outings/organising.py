@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlmodel import Session, col, select
 
-from sawa.errors.base import ConflictError
+from sawa.errors.base import IdInUseError
 from sawa.errors.outings import InvalidStartTimeError
 from sawa.models.outings import ATTENDING_STATUSES, Outing, Participant, ParticipantStatus
 from sawa.models.shares import LocationShare
@@ -58,7 +58,7 @@ def create_outing(
     acquire_sharing_lock(session)
     if existing_outing := session.get(Outing, request.id):
         if existing_outing.organiser_id != user.id:
-            raise ConflictError(f"id {request.id} is in use")
+            raise IdInUseError(request.id)
         return
     check_start_time(request.start_at, now)
     outing = Outing(

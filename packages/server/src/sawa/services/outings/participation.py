@@ -19,6 +19,8 @@ from sawa.services.outings.access import (
     lock_participation,
     require_not_closed,
 )
+from sawa.services.outings.invitations import release_withheld_invitations
+from sawa.services.outings.notifications import withdraw_outing_notifications
 from sawa.services.outings.state import close_outing, refresh_outing_state
 from sawa.services.shares.lifecycle import stop_shares
 from sawa.services.shares.lock import acquire_sharing_lock
@@ -40,9 +42,10 @@ def answer_invitation(
     if not is_accepted:
         stop_shares(session, now, is_share_of(participant))
         participant.status = ParticipantStatus.DECLINED
+        withdraw_outing_notifications(session, participant)
     elif participant.status not in ATTENDING_STATUSES:
         participant.status = ParticipantStatus.ACCEPTED
-    withdraw_notifications(session, "outing_invitation", outing_id, [user_id])
+        withdraw_notifications(session, "outing_invitation", outing_id, [user_id])
     refresh_outing_state(session, outing, now)
 
 
@@ -66,13 +69,14 @@ def remove_participant(session: Session, participant: Participant, now: datetime
     """Unlist `participant`. Return the outing, or None if it was left empty and is deleted."""
     outing = session.get_one(Outing, participant.outing_id)
     stop_shares(session, now, is_share_of(participant))
-    withdraw_notifications(session, "outing_invitation", outing.id, [participant.user_id])
+    withdraw_outing_notifications(session, participant)
     publish_change(session, [participant.user_id], *OUTING_RESOURCES)
     session.delete(participant)
     if not find_participant_ids(session, outing.id):
         close_outing(session, outing, now)
         session.delete(outing)
         return None
+    release_withheld_invitations(session, outing, participant.user_id, now)
     refresh_outing_state(session, outing, now)
     return outing
 

@@ -25,6 +25,7 @@ from sawa.services.outings.access import get_participation
 from sawa.services.outings.state import OUTING_WINDOW
 from sawa.services.shares.visibility import (
     ESTIMATE_VIEWER_IDS,
+    IS_POSITION_OF_SHARE,
     get_open_share_status,
     is_share_open,
 )
@@ -45,7 +46,7 @@ def load_open_trips(
 ) -> dict[tuple[UUID | None, UUID], OpenTrip]:
     rows = session.exec(
         select(LocationShare, Position, literal(viewer_id) == any_(ESTIMATE_VIEWER_IDS))
-        .outerjoin(Position, col(Position.user_id) == LocationShare.user_id)
+        .outerjoin(Position, IS_POSITION_OF_SHARE)
         .where(col(LocationShare.outing_id).in_(outing_ids), is_share_open(now))
     )
     trips = map(OpenTrip._make, rows)

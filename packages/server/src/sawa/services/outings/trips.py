@@ -6,7 +6,7 @@ from uuid import UUID
 
 from sqlmodel import Session, col, select, update
 
-from sawa.errors.base import ConflictError
+from sawa.errors.base import IdInUseError
 from sawa.errors.outings import OutingNotAcceptedError, TripTooEarlyError
 from sawa.models.outings import (
     ATTENDING_STATUSES,
@@ -106,7 +106,7 @@ def start_trip(session: Session, caller: Caller, request: TripStartRequest, now:
     outing, participant = lock_participation(session, request.outing_id, user_id)
     if existing_share := session.get(LocationShare, request.id):
         if existing_share.user_id != user_id:
-            raise ConflictError(f"id {request.id} is in use")
+            raise IdInUseError(request.id)
         return
     require_travel_allowed(outing, participant, now)
     require_not_home_trip(outing)

@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlmodel import Session, col, delete, func, select
 
 from sawa.database.locks import LockId
-from sawa.errors.base import ConflictError, NotFoundError, RateLimitedError
+from sawa.errors.base import IdInUseError, NotFoundError, RateLimitedError
 from sawa.models.road_reports import RoadReport, RoadReportType, RoadReportVote
 from sawa.schemas.road_reports import RoadReportRequest, RoadReportResponse
 from sawa.services.rate_limits import RateLimit, enforce_rate_limit
@@ -48,7 +48,7 @@ def insert_report(
     session: Session, user_id: UUID, request: RoadReportRequest, now: datetime
 ) -> RoadReport:
     if session.get(RoadReport, request.id):
-        raise ConflictError(f"id {request.id} is in use")
+        raise IdInUseError(request.id)
     report = RoadReport(
         **request.model_dump(by_alias=False),
         reporter_id=user_id,

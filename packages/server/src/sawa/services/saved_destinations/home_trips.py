@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlmodel import Session, col, delete, select
 
-from sawa.errors.base import ConflictError, NotFoundError
+from sawa.errors.base import IdInUseError, NotFoundError
 from sawa.errors.outings import AudienceEmptyError
 from sawa.models.outings import Outing, OutingKind, ShareMode
 from sawa.models.saved_destinations import SavedDestination
@@ -38,7 +38,7 @@ def start_home_trip(
     if existing_share and existing_share.user_id == user_id:
         return
     if existing_share or session.get(Outing, request.id):
-        raise ConflictError(f"id {request.id} is in use")
+        raise IdInUseError(request.id)
 
     destination = session.get(SavedDestination, user_id)
     if destination is None:

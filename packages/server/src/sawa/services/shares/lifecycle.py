@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement
-from sqlmodel import Session, col, delete, exists, select, tuple_, update
+from sqlmodel import Session, col, delete, exists, func, select, tuple_, update
 
 from sawa.models.outings import Outing, OutingState, Participant
 from sawa.models.shares import LocationShare, Position
@@ -78,6 +78,16 @@ def close_home_trips(session: Session, outing_ids: Collection[UUID], now: dateti
 def delete_unshared_positions(session: Session, user_ids: Collection[UUID], now: datetime) -> None:
     is_shared = exists().where(col(LocationShare.user_id) == Position.user_id, is_share_open(now))
     session.exec(delete(Position).where(col(Position.user_id).in_(user_ids), ~is_shared))
+
+
+def remove_from_audiences(
+    session: Session, viewer_id: UUID, *conditions: ColumnElement[bool]
+) -> None:
+    session.exec(
+        update(LocationShare)
+        .where(col(LocationShare.audience).contains([viewer_id]), *conditions)
+        .values(audience=func.array_remove(LocationShare.audience, viewer_id))
+    )
 
 
 def stop_expired_shares(session: Session, now: datetime) -> None:

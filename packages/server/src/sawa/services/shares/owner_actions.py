@@ -4,21 +4,21 @@ from collections.abc import Collection
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlmodel import Session, col, select
+from sqlmodel import Session, col
 
-from sawa.errors.base import ForbiddenError, InvalidInputError, NotFoundError
-from sawa.errors.outings import ShareClosedError
+from sawa.errors.base import ForbiddenError, InvalidInputError
+from sawa.models.contacts import ContactState
 from sawa.models.outings import Outing
 from sawa.models.shares import LocationShare
 from sawa.schemas.shares import MAX_SHARE_MINUTES, OwnShareResponse, ShareUpdateRequest
 from sawa.services.authentication import Caller
 from sawa.services.outings.access import find_participant_ids
-from sawa.services.relationships import find_circle_peer_ids
+from sawa.services.relationships import find_circle_peer_ids, find_contact_ids
 from sawa.services.saved_destinations.viewers import replace_saved_viewers
+from sawa.services.shares.access import get_open_share
 from sawa.services.shares.lifecycle import publish_share_change, stop_shares
 from sawa.services.shares.lock import acquire_sharing_lock
 from sawa.services.shares.responses import build_own_share
-from sawa.services.shares.visibility import is_share_open
 
 
 def restrict_audience(
@@ -26,7 +26,8 @@ def restrict_audience(
 ) -> list[UUID]:
     """Keep invitees and circle members. Someone who left meanwhile does not fail the request."""
     eligible_ids = find_participant_ids(session, outing_id) | find_circle_peer_ids(session, user_id)
-    eligible_ids.discard(user_id)
+    # Someone who has blocked the owner stays listed, since the block is silent, and sees nothing.
+    eligible_ids -= find_contact_ids(session, user_id, ContactState.BLOCKED) | {user_id}
     return [viewer_id for viewer_id in dict.fromkeys(requested_ids) if viewer_id in eligible_ids]
 
 
@@ -34,17 +35,7 @@ def lock_open_share(
     session: Session, user_id: UUID, share_id: UUID, now: datetime
 ) -> LocationShare:
     acquire_sharing_lock(session)
-    row = session.exec(
-        select(LocationShare, is_share_open(now)).where(
-            LocationShare.id == share_id, LocationShare.user_id == user_id
-        )
-    ).first()
-    if row is None:
-        raise NotFoundError(f"The caller has no share {share_id}")
-    share, is_open = row
-    if not is_open:
-        raise ShareClosedError(f"Share {share_id} is stopped or expired")
-    return share
+    return get_open_share(session, share_id, now, col(LocationShare.user_id) == user_id)
 
 
 def change_audience(session: Session, share: LocationShare, audience: list[UUID]) -> None:

@@ -20,6 +20,7 @@ from sawa.schemas.shares import (
 from sawa.services.authentication import Caller
 from sawa.services.relationships import find_related_user_ids
 from sawa.services.shares.visibility import (
+    IS_POSITION_OF_SHARE,
     POSITION_VIEWER_IDS,
     get_open_share_status,
     is_share_open,
@@ -36,7 +37,7 @@ SHARE_QUERY = (
     select(LocationShare, Outing, Participant, Position)
     .outerjoin(Outing, col(Outing.id) == LocationShare.outing_id)
     .outerjoin(Participant, IS_PARTICIPANT_OF_SHARE)
-    .outerjoin(Position, col(Position.user_id) == LocationShare.user_id)
+    .outerjoin(Position, IS_POSITION_OF_SHARE)
     .order_by(col(LocationShare.starts_at))
 )
 

@@ -49,16 +49,15 @@ def report_lost_child_signals(session: Session, now: datetime) -> None:
 
 
 def withdraw_obsolete_signal_alerts(session: Session, now: datetime) -> None:
-    """Withdraw the alert, and with it an unsent email, once the child's phone sends again."""
-    recovered_share_ids = select(LocationShare.id).where(
-        is_share_open(now),
-        exists().where(
-            col(Position.user_id) == LocationShare.user_id,
-            col(Position.at) >= col(LocationShare.signal_lost_at),
-        ),
+    """Withdraw the alert, and with it an unsent email, once the child sends a fix or arrives."""
+    has_later_fix = exists().where(
+        col(Position.user_id) == LocationShare.user_id,
+        col(Position.at) >= col(LocationShare.signal_lost_at),
+    )
+    is_obsolete = exists().where(
+        col(LocationShare.id) == Notification.subject_id,
+        col(LocationShare.has_arrived) | (is_share_open(now) & has_later_fix),
     )
     withdraw_matching_notifications(
-        session,
-        col(Notification.type) == "child_signal_lost",
-        col(Notification.subject_id).in_(recovered_share_ids),
+        session, col(Notification.type) == "child_signal_lost", is_obsolete
     )

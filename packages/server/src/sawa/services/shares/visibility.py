@@ -12,9 +12,16 @@ from sqlmodel.sql.expression import SelectOfScalar
 from sawa.models.outings import ATTENDING_STATUSES, Participant
 from sawa.models.shares import LocationShare, Position
 from sawa.schemas.shares import SharingStatus
+from sawa.services.positions.filters import MAX_CLOCK_SKEW
 from sawa.services.relationships import UserIdExpression, are_circle_peers, is_neither_blocked
 
 Attendee = aliased(Participant)
+
+# A user has one position for all of their shares, so it can date from before this one.
+IS_POSITION_OF_SHARE = and_(
+    col(Position.user_id) == LocationShare.user_id,
+    col(Position.at) >= col(LocationShare.starts_at) - MAX_CLOCK_SKEW,
+)
 
 
 def is_share_open(now: datetime | ColumnElement[datetime]) -> ColumnElement[bool]:

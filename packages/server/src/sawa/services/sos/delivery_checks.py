@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session, col, delete, select
 
-from sawa.errors.base import ConflictError, NotFoundError
+from sawa.errors.base import IdInUseError, NotFoundError
 from sawa.models.sos import SosDeliveryCheck, SosDeliveryCheckResult, SosReadiness
 from sawa.models.users import User
 from sawa.schemas.resources import ResourceName
@@ -44,7 +44,7 @@ def start_delivery_check(session: Session, sender: User, check_id: UUID, now: da
     )
     if inserted_id is None:
         if session.get_one(SosDeliveryCheck, check_id).user_id != sender.id:
-            raise ConflictError(f"id {check_id} is in use")
+            raise IdInUseError(check_id)
         return
     session.add_all(
         SosDeliveryCheckResult(check_id=check_id, user_id=user_id) for user_id in recipient_ids

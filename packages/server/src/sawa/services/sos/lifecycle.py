@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 
 from sqlmodel import Session, col, delete, select
 
-from sawa.errors.base import ConflictError, ForbiddenError
+from sawa.errors.base import ForbiddenError, IdInUseError
 from sawa.models.outings import ShareMode
 from sawa.models.shares import LocationShare
 from sawa.models.sos import SosEvent, SosRecipient, SosState
@@ -26,7 +26,7 @@ SOS_LIMIT = RateLimit("sos_events", 10, timedelta(minutes=10))
 def is_replay(session: Session, sender_id: UUID, sos_id: UUID) -> bool:
     sos = session.get(SosEvent, sos_id)
     if sos is not None and sos.user_id != sender_id:
-        raise ConflictError(f"id {sos_id} is in use")
+        raise IdInUseError(sos_id)
     return sos is not None
 
 

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from pydantic import SecretStr
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import Session, select
+from sqlmodel import Session, col, func, select
 
 from sawa.helpers.digests import compute_keyed_digest
 from sawa.models.traffic import RoadClass, TypicalSpeed
@@ -14,6 +14,8 @@ from sawa.services.rate_limits import RateLimit, increment_rate_counter
 from sawa.services.regions import compute_local_hour, find_region, get_region
 
 MIN_SAMPLE_COUNT = 30
+# Per road class and hour; about 14 hours of driving. Beyond it, new samples displace old ones.
+MAX_SAMPLE_COUNT = 10_000
 # A few drivers in one jam would otherwise set the speed of every road of their class.
 MIN_DRIVE_COUNT = 5
 DRIVE_COUNT_LIMIT = RateLimit("drives", max_count=1, window=timedelta(hours=1))
@@ -33,9 +35,12 @@ def count_new_drives(
 
 
 def increment_typical_speed(session: Session, increment: TypicalSpeed) -> None:
+    """Add `increment` to the stored totals, which past MAX_SAMPLE_COUNT are a moving average."""
+    kept_count = func.least(TypicalSpeed.sample_count, MAX_SAMPLE_COUNT - increment.sample_count)
+    kept_sum_mps = col(TypicalSpeed.speed_sum_mps) * kept_count / TypicalSpeed.sample_count
     totals = {
-        "speed_sum_mps": TypicalSpeed.speed_sum_mps + increment.speed_sum_mps,
-        "sample_count": TypicalSpeed.sample_count + increment.sample_count,
+        "speed_sum_mps": kept_sum_mps + increment.speed_sum_mps,
+        "sample_count": kept_count + increment.sample_count,
         "drive_count": TypicalSpeed.drive_count + increment.drive_count,
     }
     session.exec(

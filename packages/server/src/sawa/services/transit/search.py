@@ -8,9 +8,10 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import Engine
 from sqlmodel import Session
 
-from sawa.adapters.routing import Router, Walk
+from sawa.adapters.routing import Router
 from sawa.errors.routing import NoRouteError, OutsideRegionError
 from sawa.helpers.geo import HasCoordinates, compute_distance_meters
+from sawa.helpers.walks import Walk
 from sawa.models.outings import TravelMode
 from sawa.models.timetables import TransitFeed
 from sawa.schemas.transit import Itinerary, ItineraryChoices, ItinerarySearchRequest

@@ -5,8 +5,7 @@ from uuid import UUID
 
 from sqlmodel import Session, col, delete, exists, select, update
 
-from sawa.errors.base import ConflictError, InvalidInputError, NotFoundError
-from sawa.errors.outings import ShareClosedError
+from sawa.errors.base import IdInUseError, InvalidInputError, NotFoundError
 from sawa.models.outings import Participant, TravelMode
 from sawa.models.shares import LocationShare
 from sawa.models.transit_trips import TransitTrip, TransitTripState
@@ -16,6 +15,7 @@ from sawa.services.authentication import Caller
 from sawa.services.estimates import Estimate, record_estimates
 from sawa.services.events import publish_change
 from sawa.services.rate_limits import RateLimit, enforce_rate_limit
+from sawa.services.shares.access import get_open_share
 from sawa.services.shares.lifecycle import publish_share_change
 from sawa.services.shares.lock import acquire_shared_sharing_lock, acquire_sharing_lock
 from sawa.services.shares.responses import IS_PARTICIPANT_OF_SHARE
@@ -28,21 +28,11 @@ PROGRESS_RATE_LIMIT = RateLimit("transit_progress", 60, timedelta(minutes=1))
 def get_trip_share(
     session: Session, caller: Caller, share_id: UUID, travel_modes: list[TravelMode], now: datetime
 ) -> LocationShare:
-    row = session.exec(
-        select(LocationShare, is_share_open(now))
-        .join(Participant, IS_PARTICIPANT_OF_SHARE)
-        .where(
-            LocationShare.id == share_id,
-            LocationShare.session_id == caller.session_id,
-            col(Participant.travel_mode).in_(travel_modes),
-        )
-    ).first()
-    if row is None:
-        raise NotFoundError(f"The caller's device has no share {share_id} with travelMode transit")
-    share, is_open = row
-    if not is_open:
-        raise ShareClosedError(f"Share {share_id} is stopped or expired")
-    return share
+    is_sending_device = col(LocationShare.session_id) == caller.session_id
+    has_travel_mode = exists().where(
+        IS_PARTICIPANT_OF_SHARE, col(Participant.travel_mode).in_(travel_modes)
+    )
+    return get_open_share(session, share_id, now, is_sending_device & has_travel_mode)
 
 
 def find_active_trip(session: Session, user_id: UUID, trip_id: UUID) -> TransitTrip | None:
@@ -82,7 +72,7 @@ def start_transit_trip(
     share = get_trip_share(session, caller, request.share_id, [TravelMode.TRANSIT], now)
     if known_trip := session.get(TransitTrip, request.id):
         if known_trip.user_id != caller.user.id:
-            raise ConflictError(f"id {request.id} is in use")
+            raise IdInUseError(request.id)
         if known_trip.share_id == share.id:
             return
     finish_share_trips(session, share)

@@ -2,8 +2,9 @@
 
 from collections.abc import Sequence
 
-from sawa.adapters.routing import Router, Walk
+from sawa.adapters.routing import Router
 from sawa.helpers.geo import HasCoordinates, compute_distance_meters
+from sawa.helpers.walks import Walk
 from sawa.models.timetables import TransitStop
 
 # Valhalla's default pedestrian speed.

@@ -3,40 +3,10 @@
 import json
 import math
 
-import pytest
-
-from dev.population import FAMILY_SIZE, create_families
 from dev.scenario.api_client import ROUTES_BY_OPERATION_ID
-from dev.scenario.runner import run_scenario
-from sawa.adapters.clock import SystemClock
 
 MALFORMED_TEXTS = ["a\x00b", "a\ud800b", "a" * 1_000_000]
 MALFORMED_NUMBERS = [math.nan, math.inf]
-
-
-@pytest.fixture
-def clock():
-    return SystemClock()
-
-
-@pytest.fixture
-def router(valhalla_router, sample_region):
-    return valhalla_router
-
-
-@pytest.fixture
-def inspect_requests(client, engine, settings):
-    """Return a function that runs the scenario, and calls its argument before each request."""
-
-    def inspect_requests(inspect_request):
-        def send_request(request):
-            inspect_request(request)
-            return request.send_with(client)
-
-        (family,) = create_families(engine, FAMILY_SIZE)
-        run_scenario(send_request, engine, settings.secret_key, family)
-
-    return inspect_requests
 
 
 def generate_mutations(value, path="body"):
