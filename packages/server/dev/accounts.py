@@ -15,12 +15,12 @@ from sawa.models.sessions import DeviceSession
 from sawa.models.users import User, UserRole, UserStatus
 from sawa.schemas.circles import CircleCreateRequest
 from sawa.schemas.sign_in import SignInResponse
+from sawa.services.accounts.device_sessions import create_device_session
+from sawa.services.accounts.profiles import register_user
+from sawa.services.accounts.sign_in import build_sign_in_response
 from sawa.services.circles.membership import add_member, create_circle
 from sawa.services.contacts import CONTACT_RESOURCES
-from sawa.services.device_sessions import create_device_session
 from sawa.services.events import publish_change
-from sawa.services.profiles import register_user
-from sawa.services.sign_in import build_sign_in_response
 
 
 def get_user(session: Session, user_id: UUID) -> User:

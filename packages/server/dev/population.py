@@ -28,7 +28,7 @@ from sawa.models.outings import (
 from sawa.models.sessions import DeviceSession
 from sawa.models.shares import LocationShare
 from sawa.models.users import User, UserSettings
-from sawa.services.authentication import encode_session_token
+from sawa.services.accounts.authentication import encode_session_token
 from sawa.services.chat.membership import format_conversation_id
 from sawa.services.outings.state import OUTING_WINDOW
 

@@ -14,7 +14,7 @@ from sawa.schemas.base import ApiModel
 from sawa.schemas.circles import CircleCreateRequest
 from sawa.schemas.sign_in import SignInResponse
 from sawa.schemas.users import DisplayName, ProfileResponse
-from sawa.services.profiles import register_user
+from sawa.services.accounts.profiles import register_user
 
 DEVICE_NAME = "Preview"
 

@@ -10,7 +10,7 @@ from sqlalchemy import Engine
 
 from dev.scenario.api_client import ApiClient
 from sawa.database.engine import open_transaction
-from sawa.services.sign_in_emails import prepare_sign_in_email
+from sawa.services.accounts.sign_in_emails import prepare_sign_in_email
 
 PHOTO_SIZE_PIXELS = (512, 512)
 

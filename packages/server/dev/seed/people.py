@@ -9,7 +9,7 @@ from sqlmodel import Session
 from dev.accounts import connect_contacts, create_family_circle, register_child
 from sawa.models.users import Locale, User, UserStatus
 from sawa.schemas.circles import CircleCreateRequest
-from sawa.services.profiles import register_user
+from sawa.services.accounts.profiles import register_user
 
 CHILD_AGE_YEARS = 12
 

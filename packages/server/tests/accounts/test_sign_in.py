@@ -7,7 +7,7 @@ import pytest
 
 from sawa.jobs.sign_in_codes import retry_unsent_sign_in_codes
 from sawa.models.sessions import SignInChallenge
-from sawa.services.sign_in import ADDRESS_REQUEST_LIMIT, CLIENT_REQUEST_LIMIT
+from sawa.services.accounts.sign_in import ADDRESS_REQUEST_LIMIT, CLIENT_REQUEST_LIMIT
 from tests.phones import get_refusal
 
 CHALLENGE_ID = str(uuid4())

@@ -20,8 +20,9 @@ TRIP = {"origin": build_point(TOWN_HALL), "destination": build_point(STADIUM)}
 
 
 @pytest.fixture
-def refused_responses(client, router, user):
+def refused_responses(monkeypatch, client, router, user):
     """Hangs the router under REQUEST_COUNT requests, and yields the responses of the excess."""
+    monkeypatch.setattr("sawa.realtime.routing_pool.QUEUE_TIMEOUT_SECONDS", 0.1)
     release_event = Event()
 
     def hang_until_released(*_arguments):

@@ -106,6 +106,15 @@ def test_later_guest_makes_parent_decide_on_new_list(session, as_user, family, g
     assert len(as_user(family.child).get_outing(outing_id)["participants"]) == 4
 
 
+def test_repeated_invitation_by_promoted_organiser_withdraws_request(as_user, family, guest):
+    outing_id = as_user(family.adult).create_outing([family.child, guest])
+    as_user(family.parent).post(f"/circles/{family.circle.id}/members/{family.adult.id}/promote")
+
+    as_user(family.adult).invite_users(outing_id, [family.child]).raise_for_status()
+
+    assert as_user(family.parent).get("/approvals").json() == []
+
+
 def test_parent_approves_two_children_from_one_list(session, as_user, family, guest):
     sibling = create_child(session, family.circle, family.parent, "Adam")
     outing_id = as_user(family.adult).create_outing([family.child, sibling, guest])

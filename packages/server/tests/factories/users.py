@@ -9,8 +9,8 @@ from sawa.models.circles import Circle, CircleMember, CircleRole
 from sawa.models.contacts import Contact, ContactState
 from sawa.models.sessions import DeviceSession
 from sawa.models.users import User, UserRole
-from sawa.services.authentication import encode_session_token
-from sawa.services.profiles import register_user
+from sawa.services.accounts.authentication import encode_session_token
+from sawa.services.accounts.profiles import register_user
 from tests.fakes import START_TIME
 
 SECRET_KEY = SecretStr("a-secret-key-that-only-the-tests-use")

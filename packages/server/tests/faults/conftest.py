@@ -13,7 +13,7 @@ from dev.production_stack import create_production_stack
 from sawa.database.engine import open_transaction
 from sawa.models.rate_counters import RateCounter
 from sawa.models.users import User
-from sawa.services.profiles import register_user
+from sawa.services.accounts.profiles import register_user
 from sawa.services.shares.lock import acquire_sharing_lock
 from tests.faults.reconnecting_phone import ReconnectingPhone
 from tests.polling import wait_until

@@ -6,9 +6,9 @@ import pytest
 
 from sawa.jobs.notification_emails import send_notification_emails
 from sawa.models.users import Locale
-from sawa.services.notification_emails.queue import FALLBACK_TYPES, URGENT_TYPES
-from sawa.services.notification_emails.templates import TEMPLATES
-from sawa.services.notifications import delete_finished_notifications
+from sawa.services.notifications.delivery import delete_finished_notifications
+from sawa.services.notifications.email_queue import FALLBACK_TYPES, URGENT_TYPES
+from sawa.services.notifications.email_templates import TEMPLATES
 from sawa.services.sos.alerts import send_sos_reminders
 from tests.concurrency import run_concurrently
 from tests.rows import run_periodic_service

@@ -5,7 +5,7 @@ from sqlmodel import select
 
 from sawa.models.notifications import Notification
 from sawa.schemas.contacts import ContactRequestedNotification
-from sawa.services.notifications import (
+from sawa.services.notifications.delivery import (
     delete_finished_notifications,
     notify_users,
     withdraw_notifications,

@@ -11,7 +11,7 @@ from sawa.realtime.client_events import MAX_FRAME_LENGTH
 from sawa.realtime.connections import MAX_QUEUED_FRAMES, CloseCode, Connection, ConnectionRegistry
 from sawa.realtime.socket_lifecycle import MAX_FRAME_BURST
 from sawa.schemas.resources import ResourceName
-from sawa.services.authentication import TokenClaims
+from sawa.services.accounts.authentication import TokenClaims
 from sawa.services.events import publish_change
 from tests.sockets import drain_events, open_socket, receive_close_code, receive_event
 

@@ -1,14 +1,22 @@
 """Place search and map pins, in the sample town."""
 
+from dataclasses import replace
+
 import pytest
 
 from dev.sample_town.landmarks import GRAND_AVENUE_EAST, LAKE_PARK, STADIUM, TOWN_HALL
 from dev.sample_town.terrain import PROJECTION
+from sawa.database.engine import open_transaction
 from sawa.models.users import Locale
+from sawa.region.importer import switch_region
 from tests.factories.points import build_point
 from tests.factories.users import build_auth_headers, create_user
 
-pytestmark = pytest.mark.usefixtures("sample_region")
+
+@pytest.fixture(autouse=True)
+def region_without_timetable(engine, sample_build):
+    with open_transaction(engine) as session:
+        switch_region(session, replace(sample_build, timetable=None))
 
 
 def search_places(client, user, query, near=None):

@@ -9,6 +9,7 @@ from pathlib import Path
 import psutil
 import pytest
 
+from dev.sample_town.cache import install_sample_town
 from dev.sample_town.landmarks import TOWN_HALL
 from sawa.adapters.valhalla import ValhallaRouter
 from sawa.region.importer import import_region
@@ -23,11 +24,17 @@ def valhalla_url():
 
 
 @pytest.fixture
-def supervisor(engine, settings, sample_source, valhalla_url):
-    import_region(engine, settings, sample_source)
+def region_settings(settings, tmp_path):
+    """An import deletes the previous region's directory, which other tests must not share."""
+    return settings.model_copy(update={"region_directory": tmp_path})
+
+
+@pytest.fixture
+def supervisor(engine, region_settings, valhalla_url):
+    install_sample_town(engine, region_settings)
     environment = os.environ | {
-        "DATABASE_URL": settings.database_url,
-        "REGION_DIRECTORY": str(settings.region_directory),
+        "DATABASE_URL": region_settings.database_url,
+        "REGION_DIRECTORY": str(region_settings.region_directory),
         "VALHALLA_URL": valhalla_url,
     }
     command = [SAWA_EXECUTABLE, "serve-routing"]
@@ -56,8 +63,8 @@ def test_signal_stops_supervisor_and_valhalla(supervisor, signal_number):
     assert not valhalla_process.is_running()
 
 
-def test_import_restarts_valhalla_on_new_region(supervisor, engine, settings, sample_source):
-    build = import_region(engine, settings, sample_source)
+def test_import_restarts_valhalla_on_new_region(supervisor, engine, region_settings, sample_source):
+    build = import_region(engine, region_settings, sample_source)
 
     assert str(build.region.id) in read_serving_line(supervisor)
 

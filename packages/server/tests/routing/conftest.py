@@ -5,7 +5,13 @@ import pytest
 from sawa.region.files import get_region_files
 from sawa.region.traffic_file import write_live_speeds
 from tests.drivers import Driver
-from tests.factories.users import create_user
+from tests.factories.users import create_user, save_row
+
+
+@pytest.fixture
+def sample_region(session, sample_build):
+    """Omits the places and the timetable, which are slow to store and unused here."""
+    return save_row(session, session.merge(sample_build.region))
 
 
 @pytest.fixture

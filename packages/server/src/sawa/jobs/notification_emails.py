@@ -6,7 +6,7 @@ from sawa.adapters.mail import MailDeliveryError
 from sawa.database.engine import open_transaction
 from sawa.database.locks import LockId, try_lock
 from sawa.runtime import Runtime
-from sawa.services.notification_emails.queue import DueEmail, claim_due_email, mark_email_sent
+from sawa.services.notifications.email_queue import DueEmail, claim_due_email, mark_email_sent
 
 logger = logging.getLogger(__name__)
 

@@ -8,11 +8,12 @@ from sawa.jobs.estimates import refresh_estimates
 from sawa.jobs.notification_emails import send_notification_emails
 from sawa.jobs.sign_in_codes import retry_unsent_sign_in_codes, send_sign_in_code
 from sawa.jobs.traffic import REGION_QUEUE, refresh_live_traffic
-from sawa.services.account_deletion import erase_expired_pending_children
-from sawa.services.device_sessions import delete_idle_sessions
+from sawa.services.accounts.deletion import erase_expired_pending_children
+from sawa.services.accounts.device_sessions import delete_idle_sessions
+from sawa.services.accounts.sign_in import delete_expired_challenges
 from sawa.services.errands.cleanup import delete_old_errands
 from sawa.services.invite_codes import delete_expired_join_codes
-from sawa.services.notifications import delete_finished_notifications
+from sawa.services.notifications.delivery import delete_finished_notifications
 from sawa.services.outings.state import close_expired_outings
 from sawa.services.rate_limits import delete_expired_rate_counters
 from sawa.services.road_reports.lifecycle import delete_expired_reports
@@ -23,7 +24,6 @@ from sawa.services.shares.signal_loss import (
     report_lost_child_signals,
     withdraw_obsolete_signal_alerts,
 )
-from sawa.services.sign_in import delete_expired_challenges
 from sawa.services.sos.alerts import send_sos_reminders
 from sawa.services.sos.delivery_checks import delete_expired_delivery_checks
 from sawa.services.sos.lifecycle import delete_expired_sos_events

@@ -6,7 +6,7 @@ from uuid import UUID
 from sawa.adapters.mail import MailDeliveryError
 from sawa.database.engine import open_transaction
 from sawa.runtime import Runtime
-from sawa.services import sign_in_emails
+from sawa.services.accounts import sign_in_emails
 
 logger = logging.getLogger(__name__)
 

@@ -6,7 +6,7 @@ from enum import IntEnum
 
 from sawa.database.event_channel import Delivery
 from sawa.schemas.events import ServerEvent
-from sawa.services.authentication import TokenClaims
+from sawa.services.accounts.authentication import TokenClaims
 
 MAX_QUEUED_FRAMES = 500
 

@@ -16,13 +16,13 @@ from sawa.realtime.gateway import Gateway
 from sawa.realtime.token_bucket import TokenBucket
 from sawa.schemas.errors import ErrorBody
 from sawa.schemas.events import ReadyEvent, RefusalEvent, ServerEvent
-from sawa.services.authentication import (
+from sawa.services.accounts.authentication import (
     Caller,
     TokenClaims,
     authenticate_caller,
     decode_session_token,
 )
-from sawa.services.notifications import list_unconfirmed_notifications
+from sawa.services.notifications.delivery import list_unconfirmed_notifications
 
 MAX_FRAME_BURST = 60
 MAX_FRAMES_PER_SECOND = 10

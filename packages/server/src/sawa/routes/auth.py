@@ -20,7 +20,8 @@ from sawa.schemas.sign_in import (
     SignInCodeRequest,
     SignInResponse,
 )
-from sawa.services import account_deletion, child_sign_in, sign_in
+from sawa.services.accounts import child_sign_in, sign_in
+from sawa.services.accounts.sign_out import sign_out_caller
 
 router = APIRouter(prefix="/auth")
 
@@ -70,4 +71,4 @@ def sign_in_with_child_code(
 
 @router.post("/sign-out", status_code=HTTPStatus.NO_CONTENT)
 def sign_out(session: SessionDep, caller: PendingOrActiveCallerDep, now: NowDep) -> None:
-    account_deletion.sign_out(session, caller, now)
+    sign_out_caller(session, caller, now)

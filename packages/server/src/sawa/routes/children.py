@@ -9,7 +9,8 @@ from sawa.routes.dependencies import NowDep, SecretKeyDep, SessionDep, UserDep
 from sawa.schemas.circles import ChildCodeRequest, ChildDeviceCodeRequest, ChildReassignmentRequest
 from sawa.schemas.contacts import JoinCodeResponse
 from sawa.schemas.resources import ResourceName
-from sawa.services import child_sign_in, children
+from sawa.services.accounts import child_sign_in
+from sawa.services.circles import children
 
 router = APIRouter(prefix="/children", tags=[ResourceName.CIRCLES])
 

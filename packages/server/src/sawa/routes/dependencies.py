@@ -15,13 +15,13 @@ from sawa.errors.base import AccountPendingError
 from sawa.models.users import User
 from sawa.realtime.gateway import Gateway
 from sawa.runtime import Runtime
-from sawa.services.account_lock import acquire_shared_account_lock
-from sawa.services.authentication import (
+from sawa.services.accounts.authentication import (
     Caller,
     TokenClaims,
     authenticate_caller,
     decode_session_token,
 )
+from sawa.services.accounts.lock import acquire_shared_account_lock
 
 
 async def get_gateway(connection: HTTPConnection) -> Gateway:

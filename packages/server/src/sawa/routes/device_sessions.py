@@ -8,7 +8,7 @@ from fastapi import APIRouter
 from sawa.routes.dependencies import CallerDep, NowDep, SessionDep, UserDep
 from sawa.schemas.resources import ResourceName
 from sawa.schemas.sign_in import DeviceSessionResponse
-from sawa.services import device_sessions
+from sawa.services.accounts import device_sessions
 
 router = APIRouter(prefix="/sessions", tags=[ResourceName.SESSIONS])
 

@@ -6,7 +6,7 @@ from fastapi import APIRouter
 
 from sawa.routes.dependencies import CallerDep, NowDep, SessionDep
 from sawa.schemas.notifications import NotificationConfirmationRequest
-from sawa.services import notifications
+from sawa.services.notifications import delivery
 from sawa.services.sos.alerts import record_alert_deliveries
 
 router = APIRouter()
@@ -18,4 +18,4 @@ def confirm_notifications(
 ) -> None:
     # In this order, rows are locked as an acknowledgement locks them, so the two cannot deadlock.
     record_alert_deliveries(session, caller.user.id, request.notification_ids, now)
-    notifications.confirm_notifications(session, caller, request.notification_ids)
+    delivery.confirm_notifications(session, caller, request.notification_ids)

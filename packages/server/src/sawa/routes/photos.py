@@ -6,7 +6,7 @@ from uuid import UUID
 from fastapi import APIRouter, Response
 
 from sawa.routes.dependencies import SessionDep, UserDep
-from sawa.services import photos
+from sawa.services.accounts import photos
 
 # The phone's HTTP cache would keep a photo on disk after sign-out.
 CACHE_HEADERS = {"Cache-Control": "no-store"}

@@ -13,7 +13,7 @@ from sawa.routes.dependencies import (
 )
 from sawa.schemas.resources import ResourceName
 from sawa.schemas.users import ProfileResponse, ProfileUpdateRequest
-from sawa.services import account_deletion, photos, profiles
+from sawa.services.accounts import deletion, photos, profiles
 
 router = APIRouter(prefix="/me", tags=[ResourceName.PROFILE])
 
@@ -32,7 +32,7 @@ def update_profile(
 
 @router.delete("", status_code=HTTPStatus.NO_CONTENT)
 def delete_account(session: SessionDep, user: UserDep, now: NowDep) -> None:
-    account_deletion.delete_own_account(session, user, now)
+    deletion.delete_own_account(session, user, now)
 
 
 @router.put("/photo", status_code=HTTPStatus.NO_CONTENT)

@@ -18,14 +18,14 @@ from sawa.services.circles.access import find_circle_ids
 from sawa.services.circles.removal import end_membership
 from sawa.services.contacts import remove_contact
 from sawa.services.events import publish_change
-from sawa.services.notifications import withdraw_notifications_between
+from sawa.services.notifications.delivery import withdraw_notifications_between
 from sawa.services.outings.participation import remove_participant
 from sawa.services.relationships import find_related_user_ids, is_pair_in_any_order
 from sawa.services.shares.lifecycle import remove_from_audiences
 from sawa.services.shares.lock import acquire_sharing_lock
 
 
-def cancel_withheld_invitations(session: Session, first_id: UUID, second_id: UUID) -> None:
+def cancel_withheld_invitations_between(session: Session, first_id: UUID, second_id: UUID) -> None:
     columns = (col(Outing.organiser_id), col(Approval.other_user_id))
     delete_approvals(
         session,
@@ -34,7 +34,7 @@ def cancel_withheld_invitations(session: Session, first_id: UUID, second_id: UUI
     )
 
 
-def cancel_unanswered_invitations(
+def cancel_unanswered_invitations_between(
     session: Session, first_id: UUID, second_id: UUID, now: datetime
 ) -> None:
     columns = (col(Outing.organiser_id), col(Participant.user_id))
@@ -66,8 +66,8 @@ def block_user(
     session.merge(
         Contact(owner_id=user_id, contact_id=other_id, state=ContactState.BLOCKED, created_at=now)
     )
-    cancel_withheld_invitations(session, user_id, other_id)
-    cancel_unanswered_invitations(session, user_id, other_id, now)
+    cancel_withheld_invitations_between(session, user_id, other_id)
+    cancel_unanswered_invitations_between(session, user_id, other_id, now)
     remove_from_audiences(session, other_id, col(LocationShare.user_id) == user_id)
     withdraw_notifications_between(session, user_id, [other_id])
     publish_change(session, [user_id, other_id], *ResourceName)

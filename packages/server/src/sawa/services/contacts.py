@@ -19,11 +19,11 @@ from sawa.schemas.contacts import (
 )
 from sawa.schemas.resources import ResourceName
 from sawa.schemas.users import UserSummary
+from sawa.services.accounts.profiles import require_display_name
 from sawa.services.approvals.requests import delete_approvals, request_approval
 from sawa.services.circles.access import get_child_circle_id
 from sawa.services.events import publish_change
-from sawa.services.notifications import notify_users, withdraw_notifications
-from sawa.services.profiles import require_display_name
+from sawa.services.notifications.delivery import notify_users, withdraw_notifications
 from sawa.services.relationships import find_blocked_ids, find_contact_ids, is_pair_in_any_order
 from sawa.services.shares.lock import acquire_sharing_lock
 from sawa.services.user_summaries import build_user_summaries

@@ -11,10 +11,10 @@ from sawa.helpers.codes import compute_join_code_digest, derive_join_code
 from sawa.models.join_codes import ChildInvite, InviteCode
 from sawa.models.users import User
 from sawa.schemas.contacts import InviteCodeRequest, JoinCodeResponse, RedemptionOutcome
+from sawa.services.accounts.profiles import require_display_name
 from sawa.services.circles.access import require_adult, require_member
 from sawa.services.circles.membership import request_membership
 from sawa.services.contacts import request_contact
-from sawa.services.profiles import require_display_name
 from sawa.services.rate_limits import RateLimit, enforce_rate_limit
 from sawa.services.shares.lock import acquire_sharing_lock
 

@@ -12,14 +12,15 @@ from sawa.models.outings import Outing
 from sawa.models.sessions import DeviceSession
 from sawa.models.users import User
 from sawa.schemas.circles import ApprovalOuting, ApprovalResponse
-from sawa.services import children, contacts
-from sawa.services.account_deletion import erase_account
+from sawa.services import contacts
+from sawa.services.accounts.deletion import erase_account
+from sawa.services.accounts.device_sessions import revoke_session
 from sawa.services.approvals.requests import IS_APPROVER, delete_approvals
+from sawa.services.circles import children
 from sawa.services.circles.membership import admit_adult
-from sawa.services.device_sessions import revoke_session
 from sawa.services.outings.access import publish_outing_change
 from sawa.services.outings.child_consent import grant_consents
-from sawa.services.outings.invitations import admit_invitees
+from sawa.services.outings.invitations import admit_invitees, cancel_withheld_invitation
 from sawa.services.outings.responses import load_participants
 from sawa.services.shares.lock import acquire_sharing_lock
 from sawa.services.user_summaries import build_user_summaries
@@ -75,9 +76,7 @@ def decide_outing_approval(
         grant_consents(session, outing_id, invitee_id, child_id)
         admit_invitees(session, outing, [invitee_id], now)
     else:
-        delete_approvals(
-            session, col(Approval.outing_id) == outing_id, col(Approval.other_user_id) == invitee_id
-        )
+        cancel_withheld_invitation(session, outing_id, invitee_id)
     publish_outing_change(session, outing_id)
 
 

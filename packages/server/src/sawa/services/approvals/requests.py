@@ -10,9 +10,9 @@ from sawa.models.circles import CircleMember, CircleRole
 from sawa.models.users import User
 from sawa.schemas.circles import ApprovalRequestedNotification
 from sawa.schemas.resources import ResourceName
+from sawa.services.accounts.profiles import require_display_name
 from sawa.services.events import publish_change
-from sawa.services.notifications import notify_users, withdraw_notifications
-from sawa.services.profiles import require_display_name
+from sawa.services.notifications.delivery import notify_users, withdraw_notifications
 from sawa.services.relationships import is_neither_blocked
 
 # Any parent of the circle decides the other kinds.

@@ -12,7 +12,7 @@ from sawa.schemas.chat import (
     ReactionChangeEvent,
     TypingEvent,
 )
-from sawa.services.authentication import TokenClaims, authenticate_caller
+from sawa.services.accounts.authentication import TokenClaims, authenticate_caller
 from sawa.services.chat.membership import require_send_permission
 from sawa.services.chat.reactions import change_reaction
 from sawa.services.chat.read_markers import advance_read_marker

@@ -9,13 +9,13 @@ from sawa.models.chat import ConversationType, Message
 from sawa.models.notifications import Notification
 from sawa.models.users import User
 from sawa.schemas.chat import MessageNotification
+from sawa.services.accounts.profiles import require_display_name
 from sawa.services.chat.membership import Membership, format_conversation_id
-from sawa.services.notifications import (
+from sawa.services.notifications.delivery import (
     notify_users,
     withdraw_matching_notifications,
     withdraw_notifications,
 )
-from sawa.services.profiles import require_display_name
 
 MAX_PREVIEW_LENGTH = 200
 

@@ -19,6 +19,7 @@ from sawa.schemas.circles import (
 )
 from sawa.schemas.contacts import RedemptionOutcome
 from sawa.schemas.resources import ResourceName
+from sawa.services.accounts.profiles import require_display_name
 from sawa.services.approvals.requests import request_approval
 from sawa.services.circles.access import (
     find_circle_ids,
@@ -28,8 +29,7 @@ from sawa.services.circles.access import (
     require_parent,
 )
 from sawa.services.events import publish_change
-from sawa.services.notifications import notify_users
-from sawa.services.profiles import require_display_name
+from sawa.services.notifications.delivery import notify_users
 from sawa.services.relationships import find_blocked_ids
 from sawa.services.shares.lock import acquire_sharing_lock
 from sawa.services.user_summaries import build_user_summaries

@@ -17,7 +17,10 @@ from sawa.services.chat.notifications import withdraw_group_notification
 from sawa.services.circles.access import find_member_ids, require_parent
 from sawa.services.circles.membership import publish_circle_change
 from sawa.services.errands.cleanup import detach_from_errands
-from sawa.services.notifications import withdraw_notifications, withdraw_notifications_between
+from sawa.services.notifications.delivery import (
+    withdraw_notifications,
+    withdraw_notifications_between,
+)
 from sawa.services.outings.child_consent import find_missing_consents
 from sawa.services.outings.participation import leave_outing
 from sawa.services.relationships import find_circle_peer_ids

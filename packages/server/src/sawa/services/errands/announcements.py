@@ -10,10 +10,10 @@ from sawa.models.notifications import Notification
 from sawa.models.users import User
 from sawa.schemas.errands import ErrandNotification, ErrandNotificationType
 from sawa.schemas.resources import ResourceName
+from sawa.services.accounts.profiles import require_display_name
 from sawa.services.circles.access import find_member_ids
 from sawa.services.events import publish_change
-from sawa.services.notifications import notify_users, withdraw_matching_notifications
-from sawa.services.profiles import require_display_name
+from sawa.services.notifications.delivery import notify_users, withdraw_matching_notifications
 
 
 def announce_errand_change(

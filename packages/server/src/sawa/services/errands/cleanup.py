@@ -8,7 +8,7 @@ from sqlmodel import Session, col, delete, exists, update
 from sawa.models.errands import Errand, ErrandState
 from sawa.models.notifications import Notification
 from sawa.services.errands.responses import is_errand_visible
-from sawa.services.notifications import withdraw_matching_notifications
+from sawa.services.notifications.delivery import withdraw_matching_notifications
 
 CLOSED_ERRAND_RETENTION = timedelta(days=30)
 

@@ -10,9 +10,9 @@ from sawa.errors.errands import ErrandAlreadyTakenError, ErrandClosedError, Requ
 from sawa.models.errands import Errand, ErrandState
 from sawa.models.users import User
 from sawa.schemas.errands import ErrandResponse
+from sawa.services.accounts.profiles import require_display_name
 from sawa.services.errands.announcements import announce_errand_change
 from sawa.services.errands.responses import build_errand_response, is_errand_visible
-from sawa.services.profiles import require_display_name
 from sawa.services.shares.lock import acquire_shared_sharing_lock
 
 

@@ -56,6 +56,12 @@ def check_invitees(session: Session, organiser: User, invitee_ids: set[UUID]) ->
     return [invitee.id for invitee, _invite_policy in rows]
 
 
+def cancel_withheld_invitation(session: Session, outing_id: UUID, invitee_id: UUID) -> None:
+    delete_approvals(
+        session, col(Approval.outing_id) == outing_id, col(Approval.other_user_id) == invitee_id
+    )
+
+
 def admit_invitee(session: Session, outing: Outing, invitee_id: UUID, now: datetime) -> None:
     """List and notify `invitee_id`, unless a parent has to approve that first."""
     participant_ids = find_participant_ids(session, outing.id)
@@ -65,6 +71,8 @@ def admit_invitee(session: Session, outing: Outing, invitee_id: UUID, now: datet
         raise LimitReachedError("participants of an outing", MAX_PARTICIPANT_COUNT)
     if request_consents(session, outing, invitee_id, now):
         return
+    # An earlier request remains if the organiser has become a parent since.
+    cancel_withheld_invitation(session, outing.id, invitee_id)
     session.add(
         Participant(
             outing_id=outing.id, user_id=invitee_id, status=ParticipantStatus.INVITED, joined_at=now
@@ -83,7 +91,8 @@ def admit_invitees(
         admit_invitee(session, outing, invitee_id, now)
     admitted_ids = find_participant_ids(session, outing.id) - previous_ids
     for approval in waiting_approvals:
-        if admitted_ids - find_circle_peer_ids(session, approval.user_id) - {approval.user_id}:
+        outsider_ids = admitted_ids - find_circle_peer_ids(session, approval.user_id)
+        if outsider_ids and approval.user_id not in admitted_ids:
             renew_approval(session, approval, now)
 
 

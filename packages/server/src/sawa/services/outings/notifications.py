@@ -12,13 +12,13 @@ from sawa.models.notifications import Notification
 from sawa.models.outings import Outing, Participant
 from sawa.models.users import User
 from sawa.schemas.outings import OutingNotification, OutingNotificationType
+from sawa.services.accounts.profiles import require_display_name
 from sawa.services.chat.notifications import withdraw_group_notification
-from sawa.services.notifications import (
+from sawa.services.notifications.delivery import (
     notify_users,
     withdraw_matching_notifications,
     withdraw_notifications,
 )
-from sawa.services.profiles import require_display_name
 from sawa.services.relationships import find_blocked_ids
 
 OUTING_NOTIFICATION_TYPES = [*get_args(OutingNotificationType), "arrival", "trip_started"]

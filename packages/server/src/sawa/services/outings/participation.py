@@ -12,7 +12,7 @@ from sawa.models.shares import LocationShare
 from sawa.models.users import User, UserRole
 from sawa.services.approvals.requests import delete_approvals
 from sawa.services.events import publish_change
-from sawa.services.notifications import withdraw_notifications
+from sawa.services.notifications.delivery import withdraw_notifications
 from sawa.services.outings.access import (
     OUTING_RESOURCES,
     find_participant_ids,

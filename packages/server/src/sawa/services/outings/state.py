@@ -8,7 +8,7 @@ from sawa.models.approvals import Approval
 from sawa.models.outings import Outing, OutingState, ParticipantStatus
 from sawa.models.shares import LocationShare
 from sawa.services.approvals.requests import delete_approvals
-from sawa.services.notifications import withdraw_notifications
+from sawa.services.notifications.delivery import withdraw_notifications
 from sawa.services.outings.access import list_participants, publish_outing_change
 from sawa.services.shares.lifecycle import stop_shares
 from sawa.services.shares.lock import acquire_sharing_lock

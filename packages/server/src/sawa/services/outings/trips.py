@@ -20,8 +20,9 @@ from sawa.models.users import User
 from sawa.schemas.notifications import NotificationContent
 from sawa.schemas.saved_destinations import HomeTripNotification
 from sawa.schemas.shares import ArrivalNotification, TripStartedNotification, TripStartRequest
-from sawa.services.authentication import Caller
-from sawa.services.notifications import notify_users
+from sawa.services.accounts.authentication import Caller
+from sawa.services.accounts.profiles import require_display_name
+from sawa.services.notifications.delivery import notify_users
 from sawa.services.outings.access import (
     lock_participation,
     require_not_closed,
@@ -29,7 +30,6 @@ from sawa.services.outings.access import (
 )
 from sawa.services.outings.participation import is_share_of
 from sawa.services.outings.state import OUTING_WINDOW, refresh_outing_state
-from sawa.services.profiles import require_display_name
 from sawa.services.rate_limits import RateLimit, enforce_rate_limit
 from sawa.services.shares.lifecycle import open_share, stop_shares
 from sawa.services.shares.lock import acquire_sharing_lock

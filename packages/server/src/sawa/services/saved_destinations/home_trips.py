@@ -12,7 +12,7 @@ from sawa.models.saved_destinations import SavedDestination
 from sawa.models.shares import LocationShare
 from sawa.schemas.saved_destinations import HomeTripRequest
 from sawa.schemas.shares import TripStartRequest
-from sawa.services.authentication import Caller
+from sawa.services.accounts.authentication import Caller
 from sawa.services.outings.organising import insert_outing
 from sawa.services.outings.state import OUTING_WINDOW
 from sawa.services.outings.trips import TRIP_START_LIMIT, open_trip_share

@@ -11,7 +11,7 @@ from sawa.models.contacts import ContactState
 from sawa.models.outings import Outing
 from sawa.models.shares import LocationShare
 from sawa.schemas.shares import MAX_SHARE_MINUTES, OwnShareResponse, ShareUpdateRequest
-from sawa.services.authentication import Caller
+from sawa.services.accounts.authentication import Caller
 from sawa.services.outings.access import find_participant_ids
 from sawa.services.relationships import find_circle_peer_ids, find_contact_ids
 from sawa.services.saved_destinations.viewers import replace_saved_viewers

@@ -17,7 +17,7 @@ from sawa.schemas.shares import (
     TripSummary,
     VisibleShareResponse,
 )
-from sawa.services.authentication import Caller
+from sawa.services.accounts.authentication import Caller
 from sawa.services.relationships import find_related_user_ids
 from sawa.services.shares.visibility import (
     IS_POSITION_OF_SHARE,

@@ -8,8 +8,8 @@ from sawa.models.notifications import Notification
 from sawa.models.shares import LocationShare, Position
 from sawa.models.users import User, UserRole
 from sawa.schemas.shares import ChildSignalLostNotification
-from sawa.services.notifications import notify_users, withdraw_matching_notifications
-from sawa.services.profiles import require_display_name
+from sawa.services.accounts.profiles import require_display_name
+from sawa.services.notifications.delivery import notify_users, withdraw_matching_notifications
 from sawa.services.relationships import find_parent_ids
 from sawa.services.shares.lock import acquire_sharing_lock
 from sawa.services.shares.visibility import POSITION_VIEWER_IDS, is_share_open

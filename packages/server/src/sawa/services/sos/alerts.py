@@ -11,9 +11,9 @@ from sawa.models.notifications import Notification
 from sawa.models.sos import SosEvent, SosRecipient
 from sawa.models.users import User, UserRole
 from sawa.schemas.sos import SosAcknowledgementEvent, SosAlertType, SosChangedEvent, SosNotification
+from sawa.services.accounts.profiles import require_display_name
 from sawa.services.events import publish_event
-from sawa.services.notifications import notify_users, withdraw_notifications
-from sawa.services.profiles import require_display_name
+from sawa.services.notifications.delivery import notify_users, withdraw_notifications
 from sawa.services.relationships import are_circle_peers
 from sawa.services.shares.lock import acquire_sharing_lock
 from sawa.services.sos.access import SOS_RETENTION, find_recipient_ids, lock_visible_sos

@@ -15,9 +15,9 @@ from sawa.schemas.sos import (
     SosDeliveryCheckResponse,
     SosDeliveryCheckResultResponse,
 )
+from sawa.services.accounts.profiles import require_display_name
 from sawa.services.events import publish_change
-from sawa.services.notifications import notify_users, withdraw_notifications
-from sawa.services.profiles import require_display_name
+from sawa.services.notifications.delivery import notify_users, withdraw_notifications
 from sawa.services.rate_limits import RateLimit, enforce_rate_limit
 from sawa.services.relationships import are_circle_peers
 from sawa.services.sos.access import require_circle_peer_ids

@@ -11,9 +11,9 @@ from sawa.models.shares import LocationShare
 from sawa.models.sos import SosEvent, SosRecipient, SosState
 from sawa.models.users import User
 from sawa.schemas.sos import SosEndedNotification, SosLocation, SosRequest
-from sawa.services.authentication import Caller
-from sawa.services.notifications import notify_users, withdraw_notifications
-from sawa.services.profiles import require_display_name
+from sawa.services.accounts.authentication import Caller
+from sawa.services.accounts.profiles import require_display_name
+from sawa.services.notifications.delivery import notify_users, withdraw_notifications
 from sawa.services.rate_limits import RateLimit, enforce_rate_limit
 from sawa.services.shares.lifecycle import open_share, stop_shares
 from sawa.services.shares.lock import acquire_sharing_lock

@@ -16,7 +16,7 @@ from sawa.schemas.sos import (
     SosResponse,
     StartedSosResponse,
 )
-from sawa.services.authentication import Caller
+from sawa.services.accounts.authentication import Caller
 from sawa.services.relationships import are_circle_peers
 from sawa.services.shares.responses import build_own_share
 from sawa.services.sos import access

@@ -11,7 +11,7 @@ from sawa.models.shares import LocationShare
 from sawa.models.transit_trips import TransitTrip, TransitTripState
 from sawa.schemas.resources import ResourceName
 from sawa.schemas.transit import RideLeg, TransitProgressReport, TransitTripRequest
-from sawa.services.authentication import Caller
+from sawa.services.accounts.authentication import Caller
 from sawa.services.estimates import Estimate, record_estimates
 from sawa.services.events import publish_change
 from sawa.services.rate_limits import RateLimit, enforce_rate_limit

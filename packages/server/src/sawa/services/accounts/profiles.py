@@ -1,4 +1,4 @@
-"""Creates accounts, and reads and changes the caller's own profile and settings."""
+"""Creates accounts, and reads and changes the caller's own profile."""
 
 from uuid import UUID
 
@@ -11,10 +11,8 @@ from sawa.schemas.resources import ResourceName
 from sawa.schemas.users import (
     ProfileResponse,
     ProfileUpdateRequest,
-    SettingsResponse,
-    SettingsUpdateRequest,
 )
-from sawa.services.authentication import Caller
+from sawa.services.accounts.authentication import Caller
 from sawa.services.events import publish_change
 from sawa.services.relationships import find_related_user_ids
 from sawa.services.user_summaries import build_photo_url
@@ -73,16 +71,3 @@ def update_profile(
     if request.display_name is not None or request.phone is not None:
         publish_profile_change(session, user.id)
     return build_profile(caller)
-
-
-def get_settings(session: Session, user: User) -> SettingsResponse:
-    return SettingsResponse.model_validate(session.get_one(UserSettings, user.id))
-
-
-def update_settings(
-    session: Session, user: User, request: SettingsUpdateRequest
-) -> SettingsResponse:
-    settings = session.get_one(UserSettings, user.id)
-    settings.sqlmodel_update(request.model_dump(by_alias=False, exclude_none=True))
-    publish_change(session, [user.id], ResourceName.SETTINGS)
-    return SettingsResponse.model_validate(settings)

@@ -12,8 +12,8 @@ from sawa.models.shares import LocationShare
 from sawa.models.users import User, UserRole
 from sawa.schemas.resources import ResourceName
 from sawa.schemas.sign_in import DeviceSessionResponse
+from sawa.services.accounts.authentication import SESSION_IDLE_TIMEOUT, Caller
 from sawa.services.approvals.requests import delete_approvals
-from sawa.services.authentication import SESSION_IDLE_TIMEOUT, Caller
 from sawa.services.events import close_sockets, publish_change
 from sawa.services.shares.lifecycle import stop_shares
 from sawa.services.shares.lock import acquire_sharing_lock

@@ -13,9 +13,13 @@ from sawa.helpers.digests import compute_keyed_digest
 from sawa.models.sessions import DeviceSession, SignInChallenge
 from sawa.models.users import User
 from sawa.schemas.sign_in import EmailSignInRequest, SignInCodeRequest, SignInResponse
-from sawa.services.authentication import build_caller, derive_session_id, encode_session_token
-from sawa.services.device_sessions import create_device_session
-from sawa.services.profiles import build_profile, register_user
+from sawa.services.accounts.authentication import (
+    build_caller,
+    derive_session_id,
+    encode_session_token,
+)
+from sawa.services.accounts.device_sessions import create_device_session
+from sawa.services.accounts.profiles import build_profile, register_user
 from sawa.services.rate_limits import RateLimit, enforce_rate_limit, increment_rate_counter
 
 CODE_LIFETIME = timedelta(minutes=10)

@@ -10,7 +10,7 @@ from sawa.adapters.mail import Email
 from sawa.helpers.codes import generate_sign_in_code
 from sawa.models.sessions import SignInChallenge
 from sawa.models.users import Locale
-from sawa.services.sign_in import code_hasher
+from sawa.services.accounts.sign_in import code_hasher
 
 SEND_RETRY_DELAY = timedelta(seconds=30)
 

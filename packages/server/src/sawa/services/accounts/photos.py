@@ -12,7 +12,7 @@ from sawa.errors.accounts import InvalidPhotoError
 from sawa.errors.base import NotFoundError, PayloadTooLargeError
 from sawa.models.photos import ProfilePhoto
 from sawa.models.users import User
-from sawa.services.profiles import publish_profile_change
+from sawa.services.accounts.profiles import publish_profile_change
 from sawa.services.rate_limits import RateLimit, enforce_rate_limit
 from sawa.services.user_summaries import build_user_summaries
 

@@ -11,11 +11,11 @@ from sawa.models.join_codes import ChildInvite
 from sawa.models.sessions import DeviceSession
 from sawa.models.users import User, UserRole, UserStatus
 from sawa.schemas.resources import ResourceName
-from sawa.services.account_deletion import erase_account
-from sawa.services.account_lock import acquire_account_lock
+from sawa.services.accounts.deletion import erase_account
+from sawa.services.accounts.device_sessions import revoke_sessions
+from sawa.services.accounts.lock import acquire_account_lock
 from sawa.services.circles.access import get_child_circle_id, require_parent
 from sawa.services.circles.membership import add_member, publish_circle_change
-from sawa.services.device_sessions import revoke_sessions
 from sawa.services.events import publish_change
 from sawa.services.relationships import find_parent_ids
 from sawa.services.shares.lock import acquire_sharing_lock

@@ -9,16 +9,15 @@ from sawa.models.notifications import Notification
 from sawa.models.outings import Outing, Participant
 from sawa.models.sessions import DeviceSession, SignInChallenge
 from sawa.models.users import User, UserStatus
-from sawa.services.account_lock import acquire_account_lock
+from sawa.services.accounts.device_sessions import revoke_sessions
+from sawa.services.accounts.lock import acquire_account_lock
+from sawa.services.accounts.profiles import publish_profile_change
 from sawa.services.approvals.requests import delete_approvals
-from sawa.services.authentication import Caller
 from sawa.services.circles.access import find_circle_ids, require_adult
 from sawa.services.circles.removal import end_membership
-from sawa.services.device_sessions import revoke_session, revoke_sessions
 from sawa.services.errands.cleanup import detach_from_errands
-from sawa.services.notifications import withdraw_matching_notifications
+from sawa.services.notifications.delivery import withdraw_matching_notifications
 from sawa.services.outings.participation import remove_participant
-from sawa.services.profiles import publish_profile_change
 from sawa.services.rate_limits import delete_rate_counters
 from sawa.services.shares.lifecycle import remove_from_audiences
 from sawa.services.shares.lock import acquire_sharing_lock
@@ -74,12 +73,3 @@ def erase_expired_pending_children(session: Session, now: datetime) -> None:
     )
     for child in session.exec(statement).all():
         erase_account(session, child, now)
-
-
-def sign_out(session: Session, caller: Caller, now: datetime) -> None:
-    """Revoke the caller's session. An unapproved child could never return, so is erased."""
-    acquire_sharing_lock(session)
-    if caller.user.status == UserStatus.PENDING_APPROVAL:
-        erase_account(session, caller.user, now)
-    else:
-        revoke_session(session, caller.user.id, caller.session_id, now)

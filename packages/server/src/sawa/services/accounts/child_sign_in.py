@@ -15,16 +15,16 @@ from sawa.models.users import User, UserRole, UserStatus
 from sawa.schemas.circles import MAX_CHILD_AGE_YEARS, ChildCodeRequest
 from sawa.schemas.contacts import JoinCodeResponse
 from sawa.schemas.sign_in import ChildSignInRequest, SignInResponse
+from sawa.services.accounts.authentication import derive_session_id
+from sawa.services.accounts.device_sessions import create_device_session
+from sawa.services.accounts.profiles import register_user
+from sawa.services.accounts.sign_in import build_sign_in_response
 from sawa.services.approvals.requests import request_approval
-from sawa.services.authentication import derive_session_id
-from sawa.services.children import get_own_child
 from sawa.services.circles.access import get_child_circle_id, require_parent
-from sawa.services.device_sessions import create_device_session
+from sawa.services.circles.children import get_own_child
 from sawa.services.invite_codes import CODE_ISSUE_LIMIT, store_join_code
-from sawa.services.profiles import register_user
 from sawa.services.rate_limits import RateLimit, enforce_rate_limit
 from sawa.services.shares.lock import acquire_sharing_lock
-from sawa.services.sign_in import build_sign_in_response
 
 CHILD_CODE_LIFETIME = timedelta(hours=24)
 CLIENT_ATTEMPT_LIMIT = RateLimit("child_code_attempts", 10, timedelta(minutes=15))

@@ -9,7 +9,7 @@ from sqlmodel import Session, col, exists, select, update
 from sawa.adapters.mail import Email
 from sawa.models.notifications import Notification, NotificationReceipt
 from sawa.models.users import User, UserSettings
-from sawa.services.notification_emails.templates import build_notification_email
+from sawa.services.notifications.email_templates import build_notification_email
 
 # Emailed at once, whatever the recipient's devices and settings.
 URGENT_TYPES = ["sos", "sos_ended"]

@@ -12,9 +12,9 @@ from sawa.models.notifications import Notification, NotificationReceipt
 from sawa.models.sessions import DeviceSession
 from sawa.schemas.events import NotificationEvent, NotificationWithdrawnEvent
 from sawa.schemas.notifications import NotificationContent, NotificationResponse
-from sawa.services.authentication import Caller
+from sawa.services.accounts.authentication import Caller
 from sawa.services.events import publish_events
-from sawa.services.notification_emails.queue import compute_email_due_time
+from sawa.services.notifications.email_queue import compute_email_due_time
 
 DEFAULT_LIFETIME = timedelta(days=7)
 
