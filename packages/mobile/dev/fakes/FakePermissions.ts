@@ -16,6 +16,8 @@ export class FakePermissions implements Permissions {
     notifications: 'granted',
     microphone: 'granted',
   };
+  /** The user's answer to the prompt of a `requestable` permission. */
+  promptAnswer: PermissionStatus = 'granted';
   readonly promptedNames: PermissionName[] = [];
   settingsOpenCount = 0;
 
@@ -31,7 +33,7 @@ export class FakePermissions implements Permissions {
   async requestPermission(name: PermissionName): Promise<PermissionStatus> {
     if (this.statuses[name] === 'requestable') {
       this.promptedNames.push(name);
-      this.statuses[name] = 'granted';
+      this.statuses[name] = this.promptAnswer;
     }
     return this.statuses[name];
   }
