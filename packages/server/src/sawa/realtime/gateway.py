@@ -11,6 +11,7 @@ from sqlmodel import Session
 from sawa.database.engine import MAX_CONCURRENT_REQUEST_TRANSACTIONS, open_transaction
 from sawa.realtime.connections import ConnectionRegistry
 from sawa.realtime.event_listener import EventListener
+from sawa.realtime.handshake_batcher import HandshakeBatcher
 from sawa.realtime.position_batcher import PositionBatcher
 from sawa.realtime.routing_pool import RoutingPool
 from sawa.runtime import Runtime
@@ -21,6 +22,7 @@ class Gateway:
         self.runtime = runtime
         self.registry = ConnectionRegistry()
         self.listener = EventListener(runtime.engine.url, self.registry)
+        self.handshake_batcher = HandshakeBatcher(runtime)
         self.position_batcher = PositionBatcher(runtime, self.registry)
         self.routing_pool = RoutingPool(runtime.router)
         # Requests wait here, not in threads: threads that wait for a pooled connection

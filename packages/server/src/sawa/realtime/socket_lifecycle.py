@@ -2,12 +2,10 @@
 
 import asyncio
 from contextlib import suppress
-from datetime import datetime
 from typing import Any
 
 from fastapi import WebSocket, WebSocketDisconnect
 from sqlalchemy.exc import OperationalError
-from sqlmodel import Session
 
 from sawa.errors.base import ApplicationError, RateLimitedError, UnauthenticatedError
 from sawa.realtime.client_events import handle_client_event, parse_client_event, parse_event_id
@@ -17,12 +15,8 @@ from sawa.realtime.token_bucket import TokenBucket
 from sawa.schemas.errors import ErrorBody
 from sawa.schemas.events import ReadyEvent, RefusalEvent, ServerEvent
 from sawa.services.accounts.authentication import (
-    Caller,
-    TokenClaims,
-    authenticate_caller,
     decode_session_token,
 )
-from sawa.services.notifications.delivery import list_unconfirmed_notifications
 
 MAX_FRAME_BURST = 60
 MAX_FRAMES_PER_SECOND = 10
@@ -55,11 +49,13 @@ async def run_connection(
     gateway.registry.add_connection(connection)
     tasks: list[asyncio.Task[None]] = []
     try:
-        now = gateway.runtime.clock.get_time()
-        caller, notifications = await gateway.call_service(load_backlog, connection.claims, now)
-        if caller.is_pending:
+        handshake = await gateway.handshake_batcher.load_handshake(connection.claims.session_id)
+        if handshake is None:
+            return CloseCode.UNAUTHENTICATED
+        if handshake.is_pending:
             gateway.registry.restrict_pending_connection(connection)
-        initial_events = [ReadyEvent(server_time=gateway.runtime.clock.get_time()), *notifications]
+        ready_event = ReadyEvent(server_time=gateway.runtime.clock.get_time())
+        initial_events: list[ServerEvent] = [ready_event, *handshake.unconfirmed_notifications]
         tasks.append(asyncio.create_task(write_frames(websocket, connection, initial_events)))
         tasks.append(asyncio.create_task(read_frames(gateway, websocket, connection)))
         futures: list[asyncio.Future[Any]] = [*tasks, connection.close_code]
@@ -71,15 +67,6 @@ async def run_connection(
         gateway.registry.remove_connection(connection)
         for task in tasks:
             task.cancel()
-
-
-def load_backlog(
-    session: Session, claims: TokenClaims, now: datetime
-) -> tuple[Caller, list[ServerEvent]]:
-    caller = authenticate_caller(session, claims, now)
-    if caller.is_pending:
-        return caller, []
-    return caller, list(list_unconfirmed_notifications(session, caller, now))
 
 
 async def write_frames(

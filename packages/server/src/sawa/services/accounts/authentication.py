@@ -6,7 +6,7 @@ from uuid import UUID
 
 from jose import JWTError, jwt
 from pydantic import SecretStr
-from sqlmodel import Session, bindparam, col, select
+from sqlmodel import Session, any_, bindparam, col, select
 
 from sawa.errors.base import UnauthenticatedError
 from sawa.helpers.digests import compute_keyed_digest
@@ -22,7 +22,7 @@ CALLER_QUERY = (
     select(DeviceSession, User)
     .join(User)
     .where(
-        col(DeviceSession.id) == bindparam("session_id"),
+        col(DeviceSession.id) == any_(bindparam("session_ids")),
         col(DeviceSession.last_used_at) > bindparam("idle_since"),
     )
 )
@@ -65,12 +65,19 @@ def decode_session_token(token: str, secret_key: SecretStr) -> TokenClaims:
     return TokenClaims(user_id=UUID(claims["sub"]), session_id=UUID(claims["sid"]))
 
 
+def authenticate_sessions(session: Session, session_ids: list[UUID], now: datetime) -> list[Caller]:
+    """Return the caller of each of `session_ids` that is neither revoked nor expired."""
+    parameters = {"session_ids": session_ids, "idle_since": now - SESSION_IDLE_TIMEOUT}
+    callers = []
+    for device_session, user in session.exec(CALLER_QUERY, params=parameters):
+        if now - device_session.last_used_at > LAST_USED_RESOLUTION:
+            device_session.last_used_at = now
+        callers.append(build_caller(user, device_session))
+    return callers
+
+
 def authenticate_caller(session: Session, claims: TokenClaims, now: datetime) -> Caller:
-    parameters = {"session_id": claims.session_id, "idle_since": now - SESSION_IDLE_TIMEOUT}
-    row = session.exec(CALLER_QUERY, params=parameters).first()
-    if row is None:
+    callers = authenticate_sessions(session, [claims.session_id], now)
+    if not callers:
         raise UnauthenticatedError("The session is revoked or expired")
-    device_session, user = row
-    if now - device_session.last_used_at > LAST_USED_RESOLUTION:
-        device_session.last_used_at = now
-    return build_caller(user, device_session)
+    return callers[0]

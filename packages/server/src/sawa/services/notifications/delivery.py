@@ -1,12 +1,13 @@
 """Stores notifications, delivers them over the socket and tracks each device's confirmation."""
 
+from collections import defaultdict
 from collections.abc import Collection
 from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import Session, bindparam, col, delete, exists, literal, or_, select
+from sqlmodel import Session, any_, bindparam, col, delete, exists, literal, or_, select
 
 from sawa.models.notifications import Notification, NotificationReceipt
 from sawa.models.sessions import DeviceSession
@@ -19,13 +20,14 @@ from sawa.services.notifications.email_queue import compute_email_due_time
 DEFAULT_LIFETIME = timedelta(days=7)
 
 UNCONFIRMED_QUERY = (
-    select(Notification)
+    select(DeviceSession.id, Notification)
+    .join(Notification, col(Notification.user_id) == DeviceSession.user_id)
     .where(
-        col(Notification.user_id) == bindparam("user_id"),
+        col(DeviceSession.id) == any_(bindparam("session_ids")),
         col(Notification.expires_at) > bindparam("now"),
         ~exists().where(
             col(NotificationReceipt.notification_id) == Notification.id,
-            col(NotificationReceipt.session_id) == bindparam("session_id"),
+            col(NotificationReceipt.session_id) == DeviceSession.id,
         ),
     )
     .order_by(col(Notification.created_at))
@@ -105,12 +107,14 @@ def withdraw_notifications_between(
     withdraw_matching_notifications(session, is_from_user | is_to_user)
 
 
-def list_unconfirmed_notifications(
-    session: Session, caller: Caller, now: datetime
-) -> list[NotificationEvent]:
-    parameters = {"user_id": caller.user.id, "session_id": caller.session_id, "now": now}
-    notifications = session.exec(UNCONFIRMED_QUERY, params=parameters)
-    return [build_notification_event(notification) for notification in notifications]
+def load_unconfirmed_notifications(
+    session: Session, session_ids: list[UUID], now: datetime
+) -> dict[UUID, list[NotificationEvent]]:
+    events_by_session_id = defaultdict(list)
+    rows = session.exec(UNCONFIRMED_QUERY, params={"session_ids": session_ids, "now": now})
+    for session_id, notification in rows:
+        events_by_session_id[session_id].append(build_notification_event(notification))
+    return events_by_session_id
 
 
 def confirm_notifications(
