@@ -298,6 +298,14 @@ describe('SosDeliveryCheckScreen', () => {
     expect(screen.getByText('Received 12 min late')).toBeVisible();
   });
 
+  test('opens the system setting for quiet mode', async () => {
+    const app = await renderResult({ readiness: null, deliveredAt: null });
+
+    await pressControl(app, /quiet mode/i);
+
+    expect(app.device.localNotifications.quietModeSettingsOpenCount).toBe(1);
+  });
+
   test('offers to stay reachable on Android only', async () => {
     await renderResult({ readiness: null, deliveredAt: null });
 
