@@ -25,7 +25,7 @@ def run_scenario(
         for member in family.members
     )
     # Sign-in is rate limited by the client's address, which a proxy reports in this header.
-    visitor = ApiClient(send_request, {"X-Forwarded-For": f"2001:db8::{family.circle_id.hex[:4]}"})
+    visitor = ApiClient(send_request, {"X-Forwarded-For": f"2001:db8:{family.circle_id.hex[:4]}::"})
 
     new_user = accounts.sign_up(visitor, engine)
     accounts.set_up_profile(new_user)

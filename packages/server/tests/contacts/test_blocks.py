@@ -89,6 +89,16 @@ def test_blocked_user_causes_no_event_by_removing_contact(client, session, as_us
         assert drain_events(session, socket, user) == []
 
 
+def test_repeated_block_sends_no_event(client, session, as_user, user, contact):
+    as_user(user).put(f"/blocks/{contact.id}")
+    with open_socket(client, contact) as socket:
+        drain_events(session, socket, contact)
+
+        as_user(user).put(f"/blocks/{contact.id}").raise_for_status()
+
+        assert drain_events(session, socket, contact) == []
+
+
 def test_request_from_blocked_user_is_dropped_silently(as_user, user, contact):
     as_user(user).put(f"/blocks/{contact.id}")
 

@@ -6,6 +6,7 @@ from typing import Annotated
 from fastapi import APIRouter, BackgroundTasks, Depends, Request
 
 from sawa.helpers.digests import compute_keyed_digest
+from sawa.helpers.ip_addresses import normalize_client_address
 from sawa.jobs.sign_in_codes import send_sign_in_code
 from sawa.routes.dependencies import (
     NowDep,
@@ -28,7 +29,8 @@ router = APIRouter(prefix="/auth")
 
 async def get_client_key(request: Request, secret_key: SecretKeyDep) -> str:
     """Identify the client for rate limits without storing its address."""
-    return compute_keyed_digest(secret_key, "client", request.client.host if request.client else "")
+    address = normalize_client_address(request.client.host if request.client else "")
+    return compute_keyed_digest(secret_key, "client", address)
 
 
 ClientKeyDep = Annotated[str, Depends(get_client_key)]

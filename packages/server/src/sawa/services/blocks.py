@@ -20,7 +20,11 @@ from sawa.services.contacts import remove_contact
 from sawa.services.events import publish_change
 from sawa.services.notifications.delivery import withdraw_notifications_between
 from sawa.services.outings.participation import remove_participant
-from sawa.services.relationships import find_related_user_ids, is_pair_in_any_order
+from sawa.services.relationships import (
+    find_contact_ids,
+    find_related_user_ids,
+    is_pair_in_any_order,
+)
 from sawa.services.shares.lifecycle import remove_from_audiences
 from sawa.services.shares.lock import acquire_sharing_lock
 
@@ -55,6 +59,8 @@ def block_user(
     session: Session, user_id: UUID, other_id: UUID, request: BlockRequest, now: datetime
 ) -> None:
     acquire_sharing_lock(session)
+    if other_id in find_contact_ids(session, user_id, ContactState.BLOCKED):
+        return
     if other_id not in find_related_user_ids(session, user_id):
         raise NotFoundError(f"User {other_id} is unknown to the caller")
     shared_circle_ids = find_circle_ids(session, user_id) & find_circle_ids(session, other_id)
