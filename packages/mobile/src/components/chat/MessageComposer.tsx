@@ -3,28 +3,18 @@
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 
 import { MAX_MESSAGE_LENGTH } from '../../config/limits';
-import {
-  defineStyles,
-  useAppearance,
-  usePalette,
-  useThemedStyles,
-} from '../../context/AppearanceContext';
+import { defineStyles, useThemedStyles } from '../../context/AppearanceContext';
 import { getTextDirection } from '../../helpers/formatting/bidirectionalText';
 import { countCharacters } from '../../helpers/text';
 import { draftChanged, selectDraft } from '../../store/chat/chatSlice';
 import { queueMessage } from '../../store/chat/outboxThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import {
-  MAX_FONT_SCALE,
-  radii,
-  sizes,
-  spacing,
-  typography,
-} from '../../theme/tokens';
+import { radii, sizes, spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
+import { AppTextInput } from '../common/AppTextInput';
 import { IconButton } from '../common/IconButton';
 
 interface MessageComposerProps {
@@ -39,8 +29,6 @@ export function MessageComposer({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const styles = useThemedStyles(createStyles);
-  const palette = usePalette();
-  const appearance = useAppearance();
   const draft = useAppSelector(state => selectDraft(state, conversationId));
   const label = t('chat.composerLabel');
   const length = countCharacters(draft.trim());
@@ -69,16 +57,14 @@ export function MessageComposer({
       )}
       <View style={styles.controls}>
         {/* No `maxLength`, which would silently cut a pasted text. */}
-        <TextInput
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        <AppTextInput
           aria-label={label}
           multiline
           value={draft}
           placeholder={label}
-          placeholderTextColor={palette.secondaryText}
-          keyboardAppearance={appearance}
           onChangeText={handleChange}
-          style={[styles.input, styles[getTextDirection(draft + label)]]}
+          direction={getTextDirection(draft + label)}
+          style={styles.input}
         />
         <IconButton
           icon={SendHorizontal}
@@ -101,7 +87,6 @@ const createStyles = defineStyles(palette => ({
   error: { paddingHorizontal: spacing.lg },
   controls: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   input: {
-    ...typography.body,
     flex: 1,
     minHeight: sizes.touchTarget,
     maxHeight: MAX_INPUT_HEIGHT,
@@ -109,8 +94,5 @@ const createStyles = defineStyles(palette => ({
     paddingVertical: spacing.md,
     borderRadius: radii.sheet,
     backgroundColor: palette.field,
-    color: palette.text,
   },
-  ltr: { textAlign: 'left', writingDirection: 'ltr' },
-  rtl: { textAlign: 'right', writingDirection: 'rtl' },
 }));

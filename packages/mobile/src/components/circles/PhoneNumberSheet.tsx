@@ -60,7 +60,7 @@ export function PhoneNumberSheet({
         autoComplete="tel"
         inputMode="tel"
         maxLength={MAX_PHONE_LENGTH}
-        isLeftToRight
+        direction="ltr"
       />
     </ModalSheet>
   );

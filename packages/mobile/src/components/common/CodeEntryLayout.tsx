@@ -54,7 +54,7 @@ export function CodeEntryLayout({
         autoFocus={isEmpty}
         enterKeyHint="go"
         maxLength={MAX_TYPED_CODE_LENGTH}
-        isLeftToRight
+        direction="ltr"
         onSubmitEditing={() => !isEmpty && onSubmit()}
         style={styles.input}
       />

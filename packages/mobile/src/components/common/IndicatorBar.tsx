@@ -31,11 +31,7 @@ export function IndicatorBar({
     >
       <Icon glyph={icon} color={color} />
       <View style={styles.texts}>
-        <AppText
-          variant={isEmergency ? 'button' : 'row'}
-          color={color}
-          numberOfLines={detail === undefined ? undefined : 1}
-        >
+        <AppText variant={isEmergency ? 'button' : 'row'} color={color}>
           {title}
         </AppText>
         {detail !== undefined && (

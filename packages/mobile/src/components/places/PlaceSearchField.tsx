@@ -3,22 +3,11 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 import { MAX_PLACE_QUERY_LENGTH } from '../../config/limits';
-import {
-  defineStyles,
-  useAppearance,
-  usePalette,
-  useThemedStyles,
-} from '../../context/AppearanceContext';
-import { useIsRightToLeft } from '../../hooks/common/useLocale';
-import {
-  MAX_FONT_SCALE,
-  radii,
-  sizes,
-  spacing,
-  typography,
-} from '../../theme/tokens';
+import { defineStyles, useThemedStyles } from '../../context/AppearanceContext';
+import { radii, sizes, spacing } from '../../theme/tokens';
+import { AppTextInput } from '../common/AppTextInput';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 
@@ -33,24 +22,18 @@ export function PlaceSearchField({
 }: PlaceSearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
-  const palette = usePalette();
-  const appearance = useAppearance();
-  const isRightToLeft = useIsRightToLeft();
   return (
     <View style={styles.field}>
       <Icon glyph={Search} color="secondaryText" />
-      <TextInput
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      <AppTextInput
         aria-label={t('outings.searchPlace')}
         placeholder={t('outings.searchPlace')}
-        placeholderTextColor={palette.secondaryText}
-        keyboardAppearance={appearance}
         value={query}
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={MAX_PLACE_QUERY_LENGTH}
         onChangeText={onChange}
-        style={[styles.input, isRightToLeft && styles.rightToLeft]}
+        style={styles.input}
       />
       {query !== '' && (
         <IconButton
@@ -72,12 +55,9 @@ const createStyles = defineStyles(palette => ({
     backgroundColor: palette.field,
   },
   input: {
-    ...typography.body,
     flex: 1,
     minWidth: 0,
     minHeight: sizes.input,
     paddingHorizontal: spacing.sm,
-    color: palette.text,
   },
-  rightToLeft: { textAlign: 'right' },
 }));

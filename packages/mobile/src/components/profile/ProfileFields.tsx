@@ -82,7 +82,7 @@ export function ProfileFields({ form }: ProfileFieldsProps): ReactElement {
         autoComplete="tel"
         inputMode="tel"
         maxLength={MAX_PHONE_LENGTH}
-        isLeftToRight
+        direction="ltr"
       />
     </>
   );

@@ -67,7 +67,7 @@ export function SignInScreen({
         autoCorrect={false}
         inputMode="email"
         enterKeyHint="send"
-        isLeftToRight
+        direction="ltr"
         onSubmitEditing={() => submission.run()}
       />
       {!isEmailRefused && <ErrorNotice error={submission.error} />}
