@@ -11,6 +11,7 @@ import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import { ThreadScreen } from '../screens/chat/ThreadScreen';
 import { AddChildScreen } from '../screens/children/AddChildScreen';
 import { ChildCodeScreen } from '../screens/children/ChildCodeScreen';
+import { ChildContactsScreen } from '../screens/children/ChildContactsScreen';
 import { ContactsScreen } from '../screens/contacts/ContactsScreen';
 import { EnterCodeScreen } from '../screens/contacts/EnterCodeScreen';
 import { SavedDestinationScreen } from '../screens/destinations/SavedDestinationScreen';
@@ -71,6 +72,7 @@ export function RootNavigator({ phase }: RootNavigatorProps): ReactElement {
           <Stack.Screen name="AddChild" component={AddChildScreen} />
           <Stack.Screen name="Approvals" component={ApprovalsScreen} />
           <Stack.Screen name="ChildCode" component={ChildCodeScreen} />
+          <Stack.Screen name="ChildContacts" component={ChildContactsScreen} />
           <Stack.Screen name="Contacts" component={ContactsScreen} />
           <Stack.Screen name="Credits" component={CreditsScreen} />
           <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />

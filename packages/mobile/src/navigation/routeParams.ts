@@ -23,6 +23,7 @@ export type RootRouteParams = {
     joinCode: JoinCodeResponse;
     approvalKind: 'child_account' | 'child_device';
   };
+  ChildContacts: { childId: string; childName: string };
   ChildSignIn: undefined;
   Contacts: undefined;
   Credits: undefined;

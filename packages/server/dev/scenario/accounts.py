@@ -82,6 +82,8 @@ def manage_child(
     approve_only_request(parent)
     parent.call_operation("issue_child_device_code", child.user_id, id=uuid4())
     parent.call_operation("revoke_child_sessions", child.user_id)
+    parent.call_operation("list_child_contacts", child.user_id)
+    parent.call_operation("remove_child_contact", child.user_id, other_parent.user_id)
     parent.call_operation("reassign_child", child.user_id, parentId=other_parent.user_id)
     other_parent.call_operation("delete_child", child.user_id)
 

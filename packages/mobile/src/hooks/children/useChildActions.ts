@@ -5,6 +5,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
+import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
 import type { SheetAction } from '../../components/common/ActionSheet';
@@ -71,6 +72,12 @@ export function useChildActions(
     };
   }
 
+  const contactsAction: SheetAction = {
+    label: t('circles.children.contacts.title'),
+    icon: Users,
+    onPress: () =>
+      navigation.navigate('ChildContacts', { childId, childName: name }),
+  };
   const newPhoneAction: SheetAction = {
     ...describeAction('newPhone'),
     icon: Smartphone,
@@ -107,12 +114,13 @@ export function useChildActions(
     return [];
   }
   if (member.parentId !== userId) {
-    return [lostPhoneAction];
+    return [contactsAction, lostPhoneAction];
   }
   const otherParents = circle.members.filter(
     ({ role, user }) => role === 'parent' && user.id !== userId
   );
   return [
+    contactsAction,
     newPhoneAction,
     ...otherParents.map(buildReassignAction),
     lostPhoneAction,

@@ -9,6 +9,7 @@ from sawa.routes.dependencies import NowDep, SecretKeyDep, SessionDep, UserDep
 from sawa.schemas.circles import ChildCodeRequest, ChildDeviceCodeRequest, ChildReassignmentRequest
 from sawa.schemas.contacts import JoinCodeResponse
 from sawa.schemas.resources import ResourceName
+from sawa.schemas.users import UserSummary
 from sawa.services.accounts import child_sign_in
 from sawa.services.circles import children
 
@@ -43,6 +44,16 @@ def issue_child_device_code(
 @router.delete("/{child_id}/sessions", status_code=HTTPStatus.NO_CONTENT)
 def revoke_child_sessions(child_id: UUID, session: SessionDep, user: UserDep, now: NowDep) -> None:
     children.revoke_child_sessions(session, user.id, child_id, now)
+
+
+@router.get("/{child_id}/contacts")
+def list_child_contacts(child_id: UUID, session: SessionDep, user: UserDep) -> list[UserSummary]:
+    return children.list_child_contacts(session, user.id, child_id)
+
+
+@router.delete("/{child_id}/contacts/{user_id}", status_code=HTTPStatus.NO_CONTENT)
+def remove_child_contact(child_id: UUID, user_id: UUID, session: SessionDep, user: UserDep) -> None:
+    children.remove_child_contact(session, user.id, child_id, user_id)
 
 
 @router.put("/{child_id}/parent", status_code=HTTPStatus.NO_CONTENT)

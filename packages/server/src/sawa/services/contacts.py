@@ -26,7 +26,7 @@ from sawa.services.events import publish_change
 from sawa.services.notifications.delivery import notify_users, withdraw_notifications
 from sawa.services.relationships import find_blocked_ids, find_contact_ids, is_pair_in_any_order
 from sawa.services.shares.lock import acquire_sharing_lock
-from sawa.services.user_summaries import build_user_summaries
+from sawa.services.user_summaries import list_user_summaries_by_name
 
 MAX_CONTACT_COUNT = 500
 CONTACT_RESOURCES = (ResourceName.CONTACTS, ResourceName.CONVERSATIONS)
@@ -59,10 +59,7 @@ def list_contacts(session: Session, user_id: UUID) -> ContactListResponse:
     states = {
         row.contact_id if row.owner_id == user_id else row.owner_id: row.state for row in rows
     }
-    users = sorted(
-        build_user_summaries(session, user_id, states).values(),
-        key=lambda user: (user.display_name or "").casefold(),
-    )
+    users = list_user_summaries_by_name(session, user_id, states)
 
     def filter_users(state: ContactState) -> list[UserSummary]:
         return [user for user in users if states[user.id] == state]

@@ -53,3 +53,10 @@ def build_user_summaries(
         )
         for user, is_name_visible, is_photo_visible, is_phone_visible in rows
     }
+
+
+def list_user_summaries_by_name(
+    session: Session, viewer_id: UUID, user_ids: Collection[UUID]
+) -> list[UserSummary]:
+    users = build_user_summaries(session, viewer_id, user_ids).values()
+    return sorted(users, key=lambda user: (user.display_name or "").casefold())

@@ -1,4 +1,4 @@
-"""What parents do to a child's account: approve a phone, sign it out, reassign or delete."""
+"""What parents do to a child's account: manage its phone and contacts, reassign or delete it."""
 
 from datetime import datetime
 from uuid import UUID
@@ -11,14 +11,17 @@ from sawa.models.join_codes import ChildInvite
 from sawa.models.sessions import DeviceSession
 from sawa.models.users import User, UserRole, UserStatus
 from sawa.schemas.resources import ResourceName
+from sawa.schemas.users import UserSummary
 from sawa.services.accounts.deletion import erase_account
 from sawa.services.accounts.device_sessions import revoke_sessions
 from sawa.services.accounts.lock import acquire_account_lock
 from sawa.services.circles.access import get_child_circle_id, require_parent
 from sawa.services.circles.membership import add_member, publish_circle_change
+from sawa.services.contacts import remove_contact
 from sawa.services.events import publish_change
-from sawa.services.relationships import find_parent_ids
+from sawa.services.relationships import find_contact_ids, find_parent_ids
 from sawa.services.shares.lock import acquire_sharing_lock
+from sawa.services.user_summaries import list_user_summaries_by_name
 
 
 def get_own_child(session: Session, parent_id: UUID, child_id: UUID) -> User:
@@ -52,6 +55,19 @@ def approve_child_device(
 
 def revoke_child_sessions(session: Session, parent_id: UUID, child_id: UUID, now: datetime) -> None:
     revoke_sessions(session, get_circle_child(session, parent_id, child_id).id, now)
+
+
+def list_child_contacts(session: Session, parent_id: UUID, child_id: UUID) -> list[UserSummary]:
+    child = get_circle_child(session, parent_id, child_id)
+    return list_user_summaries_by_name(session, parent_id, find_contact_ids(session, child.id))
+
+
+def remove_child_contact(
+    session: Session, parent_id: UUID, child_id: UUID, contact_id: UUID
+) -> None:
+    """Withdraw the approval: a new request between the two needs a new one."""
+    acquire_sharing_lock(session)
+    remove_contact(session, get_circle_child(session, parent_id, child_id).id, contact_id)
 
 
 def reassign_child(
