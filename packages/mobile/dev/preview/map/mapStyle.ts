@@ -1,4 +1,4 @@
-// The MapLibre style: the base map, with the app's polylines under its labels.
+// The MapLibre style: the base map, with the app's polylines on top.
 
 import { featureCollection, lineString } from '@turf/helpers';
 import type { LayerSpecification, StyleSpecification } from 'maplibre-gl';
@@ -67,9 +67,9 @@ export function buildMapStyle({
     },
     layers: [
       ...buildShapeLayers(colors),
+      ...buildLabelLayers(colors, locale),
       buildPolylineLayer(false),
       buildPolylineLayer(true),
-      ...buildLabelLayers(colors, locale),
     ],
   };
 }

@@ -80,7 +80,6 @@ const createStyles = defineStyles(palette => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'flex-end',
-    justifyContent: 'flex-end',
     columnGap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
@@ -96,5 +95,10 @@ const createStyles = defineStyles(palette => ({
   },
   ownContinued: { borderTopEndRadius: SENDER_SIDE_RADIUS },
   receivedContinued: { borderTopStartRadius: SENDER_SIDE_RADIUS },
-  details: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  details: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 3,
+    marginStart: 'auto',
+  },
 }));

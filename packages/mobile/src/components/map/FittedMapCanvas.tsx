@@ -13,10 +13,13 @@ interface FittedMapCanvasProps extends Omit<
   'camera' | 'onPan'
 > {
   focus: MapFocus;
+  /** Kept free of markers above `bottomInset`, for buttons that float there. */
+  bottomClearance?: number;
 }
 
 export function FittedMapCanvas({
   focus,
+  bottomClearance = 0,
   ...mapProps
 }: FittedMapCanvasProps): ReactElement {
   const { t } = useTranslation();
@@ -26,6 +29,7 @@ export function FittedMapCanvas({
     <>
       <MapCanvas
         {...mapProps}
+        bottomInset={mapProps.bottomInset + bottomClearance}
         camera={hasPanned ? null : camera}
         onPan={() => setHasPanned(true)}
       />

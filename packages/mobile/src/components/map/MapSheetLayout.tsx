@@ -32,6 +32,8 @@ interface MapSheetLayoutProps {
   children: ReactNode;
 }
 
+/** A shorter map has no room to keep its markers clear of the floating actions. */
+const TALL_MAP_HEIGHT = 300;
 const DEFAULT_SNAP_PERCENTS = [15, 45, 85] as const;
 
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
@@ -61,6 +63,7 @@ export function MapSheetLayout({
   );
 
   const middleSheetHeight = (height * snapPercents[1]) / 100;
+  const isMapTall = height - middleSheetHeight - insets.top >= TALL_MAP_HEIGHT;
   const sheetTop = useSharedValue(0);
   const floatingActionsStyle = useAnimatedStyle(() => ({
     transform: [
@@ -76,6 +79,9 @@ export function MapSheetLayout({
       >
         <FittedMapCanvas
           focus={focus}
+          bottomClearance={
+            floatingActions && isMapTall ? sizes.drivingTouchTarget : 0
+          }
           topInset={insets.top + spacing.lg + sizes.touchTarget}
           bottomInset={
             isCollapsed ? (height * snapPercents[0]) / 100 : middleSheetHeight

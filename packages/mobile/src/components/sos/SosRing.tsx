@@ -1,6 +1,6 @@
 // A red disc with a short label, inside a ring that shows progress.
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   useAnimatedProps,
   type SharedValue,
@@ -16,6 +16,8 @@ interface SosRingProps {
 }
 
 const SIZE = 192;
+/** On a taller screen the ring moves down, to stay within reach of a thumb. */
+const SHORT_SCREEN_HEIGHT = 667;
 const CENTER = SIZE / 2;
 const STROKE_WIDTH = 12;
 const RING_RADIUS = CENTER - STROKE_WIDTH / 2;
@@ -33,11 +35,13 @@ const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 export function SosRing({ label, progress }: SosRingProps): ReactElement {
   const palette = usePalette();
+  const marginTop =
+    Math.max(0, useWindowDimensions().height - SHORT_SCREEN_HEIGHT) / 2;
   const progressProps = useAnimatedProps(() => ({
     strokeDashoffset: CIRCUMFERENCE * (1 - progress.get()),
   }));
   return (
-    <View aria-hidden style={styles.ring}>
+    <View aria-hidden style={[styles.ring, { marginTop }]}>
       <Svg width={SIZE} height={SIZE} style={styles.drawing}>
         <Circle
           cx={CENTER}

@@ -46,7 +46,10 @@ export function RideRows({
           count: countRemainingStops(ride, 0),
           stopName: getStop(ride, 0).name,
         })}
-        time={formatClockTime(ride.departureAt)}
+        // Once on board, the scheduled departure would contradict the stops' measured times.
+        time={
+          nextStopIndex === null ? formatClockTime(ride.departureAt) : undefined
+        }
         rail="ride"
         isCurrent={isCurrent}
       />
