@@ -95,7 +95,7 @@ const createStyles = defineStyles(palette => ({
     padding: spacing.sm,
     paddingStart: spacing.gutter,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   content: { gap: spacing.lg, paddingHorizontal: spacing.gutter },
   footer: {
     gap: spacing.sm,

@@ -33,7 +33,7 @@ interface MapSheetLayoutProps {
 }
 
 /** A shorter map has no room to keep its markers clear of the floating actions. */
-const TALL_MAP_HEIGHT = 300;
+const TALL_MAP_HEIGHT = 340;
 const DEFAULT_SNAP_PERCENTS = [15, 45, 85] as const;
 
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
@@ -79,9 +79,7 @@ export function MapSheetLayout({
       >
         <FittedMapCanvas
           focus={focus}
-          bottomClearance={
-            floatingActions && isMapTall ? sizes.drivingTouchTarget : 0
-          }
+          bottomClearance={floatingActions && isMapTall ? sizes.touchTarget : 0}
           topInset={insets.top + spacing.lg + sizes.touchTarget}
           bottomInset={
             isCollapsed ? (height * snapPercents[0]) / 100 : middleSheetHeight
