@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement
 from sqlmodel import Session, col, delete, exists, func, select, tuple_, update
 
+from sawa.errors.sos import SosOnOtherDeviceError
 from sawa.models.outings import Outing, OutingState, Participant
 from sawa.models.shares import LocationShare, Position
 from sawa.schemas.resources import ResourceName
@@ -33,13 +34,17 @@ def publish_share_change(session: Session, shares: Collection[LocationShare]) ->
 
 
 def open_share(session: Session, share: LocationShare) -> None:
-    # An expired share that no job has stopped yet would hand its position to the new audience.
-    stop_shares(
-        session,
-        share.starts_at,
-        col(LocationShare.user_id) == share.user_id,
-        ~is_share_open(share.starts_at),
+    """A user has one position, so this stops their other devices' shares. No trip stops an SOS."""
+    is_own = col(LocationShare.user_id) == share.user_id
+    is_open = is_share_open(share.starts_at)
+    is_on_other_device = col(LocationShare.session_id) != share.session_id
+    other_sos_query = select(LocationShare.id).where(
+        is_own, is_open, is_on_other_device, col(LocationShare.outing_id).is_(None)
     )
+    if share.outing_id is not None and session.exec(other_sos_query).first():
+        raise SosOnOtherDeviceError("Another device of the caller has an open SOS share")
+    # An expired share that no job has stopped yet would hand its position to the new audience.
+    stop_shares(session, share.starts_at, is_own, is_on_other_device | ~is_open)
     session.add(share)
     publish_share_change(session, [share])
 
