@@ -3,14 +3,47 @@ import { findParticipant } from '../../helpers/outings/participants';
 import {
   generatedApi,
   type ParticipantResponse,
+  type VisibleShareResponse,
 } from '../../services/api/generatedApi';
 import type { ListenerContext } from '../listenerContext';
+import { selectVisibleSharesQuery } from '../positions/positionSelectors';
 import { selectUserId } from '../session/sessionSelectors';
 import { selectOwnSharesQuery } from '../sharing/sharingSelectors';
 import { shareStopped } from '../sharing/sharingSlice';
+import type { RootState } from '../types';
 import { selectOuting, selectOutingsQuery } from './outingSelectors';
 
 const { invalidateTags, updateQueryData } = generatedApi.util;
+
+function findTripShare(
+  shares: VisibleShareResponse[],
+  outingId: string,
+  userId: string
+): VisibleShareResponse | undefined {
+  return shares.find(
+    ({ user, trip }) => user.id === userId && trip?.outingId === outingId
+  );
+}
+
+/** False while a response is on its way, since it may predate a new estimate. */
+function isTripCachedAsLive(
+  state: RootState,
+  outingId: string,
+  userId: string
+): boolean {
+  const outing = selectOuting(state, outingId);
+  if (outing) {
+    const participant = findParticipant(outing, userId);
+    return (
+      participant?.sharingStatus === 'live' &&
+      !selectOutingsQuery(state).isLoading
+    );
+  }
+  // A viewer from a circle has the share, but not its outing.
+  const { data: shares = [], isLoading } = selectVisibleSharesQuery(state);
+  const share = findTripShare(shares, outingId, userId);
+  return share?.sharingStatus === 'live' && !isLoading;
+}
 
 export function startEstimateListeners({
   dispatch,
@@ -46,21 +79,14 @@ export function startEstimateListeners({
 
   onServerEvent('eta', ({ outingId, userId, etaSeconds, etaUpdatedAt }) => {
     const estimate = { etaSeconds, etaUpdatedAt };
-    const cachedOuting = selectOuting(getState(), outingId);
-    const isLive =
-      cachedOuting &&
-      findParticipant(cachedOuting, userId)?.sharingStatus === 'live';
-    // A response that is still on its way may predate this estimate.
-    if (!isLive || selectOutingsQuery(getState()).isLoading) {
+    if (!isTripCachedAsLive(getState(), outingId, userId)) {
       dispatch(invalidateTags(['outings', 'positions']));
       return;
     }
     updateParticipant(outingId, userId, estimate);
     dispatch(
       updateQueryData('listVisibleShares', undefined, shares => {
-        const share = shares.find(
-          ({ user, trip }) => user.id === userId && trip?.outingId === outingId
-        );
+        const share = findTripShare(shares, outingId, userId);
         Object.assign(share?.trip ?? {}, estimate);
       })
     );

@@ -9,7 +9,7 @@ import {
 import type { RootState } from '../types';
 
 const NO_SHARES: VisibleShareResponse[] = [];
-const selectVisibleSharesQuery =
+export const selectVisibleSharesQuery =
   generatedApi.endpoints.listVisibleShares.select();
 const selectEndedSharesQuery = generatedApi.endpoints.listEndedShares.select();
 
