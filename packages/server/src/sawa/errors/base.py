@@ -1,5 +1,7 @@
 """The error hierarchy. Every subclass's `code` is stable and appears in the OpenAPI file."""
 
+import math
+from datetime import timedelta
 from http import HTTPStatus
 from uuid import UUID
 
@@ -58,6 +60,9 @@ class InvalidInputError(ApplicationError):
 class RateLimitedError(ApplicationError):
     status = HTTPStatus.TOO_MANY_REQUESTS
     code = "rate_limited"
+
+    def __init__(self, detail: str, retry_after: timedelta) -> None:
+        super().__init__(detail, {"retryAfterSeconds": math.ceil(retry_after.total_seconds())})
 
 
 class UnavailableError(ApplicationError):

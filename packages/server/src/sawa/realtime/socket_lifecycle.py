@@ -2,6 +2,7 @@
 
 import asyncio
 from contextlib import suppress
+from datetime import timedelta
 from typing import Any
 
 from fastapi import WebSocket, WebSocketDisconnect
@@ -90,7 +91,7 @@ async def read_frames(gateway: Gateway, websocket: WebSocket, connection: Connec
             if not rate_limiter.take_token():
                 raise RateLimitedError(
                     f"A socket may send {MAX_FRAMES_PER_SECOND} frames per second",
-                    {"retryAfterSeconds": 1},
+                    retry_after=timedelta(seconds=1),
                 )
             await handle_client_event(gateway, connection, parse_client_event(frame))
         except ApplicationError as error:

@@ -14,7 +14,6 @@ class ResourceName(StrEnum):
     OUTINGS = auto()
     POSITIONS = auto()
     PROFILE = auto()
-    REPORTS = auto()
     SESSIONS = auto()
     SETTINGS = auto()
     SHARES = auto()

@@ -34,7 +34,7 @@ def cancel_withheld_invitations_between(session: Session, first_id: UUID, second
     delete_approvals(
         session,
         col(Outing.id) == Approval.outing_id,
-        is_pair_in_any_order(columns, first_id, second_id),
+        is_pair_in_any_order(columns, first_id, [second_id]),
     )
 
 
@@ -48,7 +48,7 @@ def cancel_unanswered_invitations_between(
         .where(
             Participant.status == ParticipantStatus.INVITED,
             Outing.closes_at > now,
-            is_pair_in_any_order(columns, first_id, second_id),
+            is_pair_in_any_order(columns, first_id, [second_id]),
         )
     )
     for invitee in invitees.all():

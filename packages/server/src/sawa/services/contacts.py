@@ -34,14 +34,14 @@ CONTACT_RESOURCES = (ResourceName.CONTACTS, ResourceName.CONVERSATIONS)
 
 def is_contact_between(first_id: UUID, second_id: UUID) -> ColumnElement[bool]:
     columns = (col(Contact.owner_id), col(Contact.contact_id))
-    return is_pair_in_any_order(columns, first_id, second_id)
+    return is_pair_in_any_order(columns, first_id, [second_id])
 
 
 def is_approval_between(first_id: UUID, second_id: UUID) -> ColumnElement[bool]:
     columns = (col(Approval.user_id), col(Approval.other_user_id))
     return and_(
         col(Approval.kind) == ApprovalKind.CONTACT,
-        is_pair_in_any_order(columns, first_id, second_id),
+        is_pair_in_any_order(columns, first_id, [second_id]),
     )
 
 

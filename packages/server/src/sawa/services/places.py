@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement
 from sqlmodel import Session, case, col, func, select
 
 from sawa.helpers.geo import HasCoordinates, LatLng, compute_distance_meters
-from sawa.helpers.projection import METERS_PER_LAT_DEGREE, LocalProjection
+from sawa.helpers.projection import METERS_PER_LAT_DEGREE, compute_bounds
 from sawa.helpers.search_text import normalize_search_text
 from sawa.models.places import Place, PlaceCategory, PlacePoint
 from sawa.models.users import Locale
@@ -112,9 +112,7 @@ def search_places(
 
 
 def find_nearest_place(session: Session, locale: Locale, point: GeoPoint) -> PlaceResponse | None:
-    projection, radius = LocalProjection(point), NEAREST_PLACE_RADIUS_METERS
-    south, west = projection.unproject_point(-radius, -radius)
-    north, east = projection.unproject_point(radius, radius)
+    (south, west), (north, east) = compute_bounds([point], NEAREST_PLACE_RADIUS_METERS)
     distance = build_distance_expression(PlacePoint, point)
     is_unnamed = col(Place.category).in_([PlaceCategory.STREET, PlaceCategory.ADDRESS])
     place = session.exec(
@@ -123,7 +121,7 @@ def find_nearest_place(session: Session, locale: Locale, point: GeoPoint) -> Pla
         .where(
             col(PlacePoint.lat).between(south, north),
             col(PlacePoint.lng).between(west, east),
-            distance <= radius,
+            distance <= NEAREST_PLACE_RADIUS_METERS,
             Place.category != PlaceCategory.LOCALITY,
         )
         .order_by(distance + case((is_unnamed, NAMED_PLACE_PREFERENCE_METERS), else_=0))

@@ -1,6 +1,5 @@
 """Fixed-window rate limits, shared by all API processes."""
 
-import math
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
@@ -59,7 +58,7 @@ def enforce_rate_limit(
     if request_count > limit.max_count:
         raise RateLimitedError(
             f"{limit.name} allows {limit.max_count} requests per {limit.window}",
-            {"retryAfterSeconds": math.ceil((resets_at - now).total_seconds())},
+            retry_after=resets_at - now,
         )
 
 

@@ -1,11 +1,12 @@
 """Read-only queries on how users are related: circles, contacts, blocks and outings."""
 
+from collections.abc import Collection
 from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, SQLColumnExpression
 from sqlalchemy.orm import aliased
-from sqlmodel import Session, col, exists, or_, select, tuple_, union
+from sqlmodel import Session, col, exists, or_, select, union
 from sqlmodel.sql.expression import SelectOfScalar
 
 from sawa.models.circles import CircleMember, CircleRole
@@ -52,10 +53,14 @@ def are_outing_peers(
 
 def is_pair_in_any_order(
     columns: tuple[SQLColumnExpression[Any], SQLColumnExpression[Any]],
-    first_id: UUID,
-    second_id: UUID,
+    user_id: UUID,
+    other_ids: Collection[UUID],
 ) -> ColumnElement[bool]:
-    return tuple_(*columns).in_([(first_id, second_id), (second_id, first_id)])
+    """Whether one of `columns` is `user_id`, and the other is among `other_ids`."""
+    first, second = columns
+    return or_(
+        (first == user_id) & second.in_(other_ids), (second == user_id) & first.in_(other_ids)
+    )
 
 
 def has_contact_row(

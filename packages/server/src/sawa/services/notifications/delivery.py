@@ -16,6 +16,7 @@ from sawa.schemas.notifications import NotificationContent, NotificationResponse
 from sawa.services.accounts.authentication import Caller
 from sawa.services.events import publish_events
 from sawa.services.notifications.email_queue import compute_email_due_time
+from sawa.services.relationships import is_pair_in_any_order
 
 DEFAULT_LIFETIME = timedelta(days=7)
 
@@ -101,10 +102,8 @@ def withdraw_notifications_between(
     session: Session, user_id: UUID, other_ids: Collection[UUID]
 ) -> None:
     """Withdraw what `user_id` and `other_ids` have caused each other to be sent."""
-    actor_id, recipient_id = col(Notification.actor_id), col(Notification.user_id)
-    is_from_user = (actor_id == user_id) & recipient_id.in_(other_ids)
-    is_to_user = (recipient_id == user_id) & actor_id.in_(other_ids)
-    withdraw_matching_notifications(session, is_from_user | is_to_user)
+    columns = col(Notification.actor_id), col(Notification.user_id)
+    withdraw_matching_notifications(session, is_pair_in_any_order(columns, user_id, other_ids))
 
 
 def load_unconfirmed_notifications(

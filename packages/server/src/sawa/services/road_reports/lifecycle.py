@@ -1,6 +1,5 @@
 """Files road reports, counts the votes on them and removes them."""
 
-import math
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -37,10 +36,9 @@ def enforce_report_interval(session: Session, user_id: UUID, now: datetime) -> N
         select(func.max(RoadReportVote.filed_at)).where(RoadReportVote.user_id == user_id)
     ).one()
     if last_filed_at is not None and now < last_filed_at + MIN_REPORT_INTERVAL:
-        remaining_time = last_filed_at + MIN_REPORT_INTERVAL - now
         raise RateLimitedError(
             f"A user can file one report per {MIN_REPORT_INTERVAL}",
-            {"retryAfterSeconds": math.ceil(remaining_time.total_seconds())},
+            retry_after=last_filed_at + MIN_REPORT_INTERVAL - now,
         )
 
 

@@ -8,7 +8,7 @@ from sqlmodel import Session, col, delete, select
 from sawa.models.saved_destinations import SavedDestinationViewer
 from sawa.schemas.resources import ResourceName
 from sawa.services.events import publish_change
-from sawa.services.relationships import find_circle_peer_ids
+from sawa.services.relationships import find_circle_peer_ids, is_pair_in_any_order
 
 
 def list_saved_viewer_ids(session: Session, user_id: UUID) -> list[UUID]:
@@ -29,7 +29,6 @@ def delete_saved_viewers_between(
     session: Session, user_id: UUID, other_ids: Collection[UUID]
 ) -> None:
     owner_id, viewer_id = col(SavedDestinationViewer.user_id), col(SavedDestinationViewer.viewer_id)
-    is_owner = (owner_id == user_id) & viewer_id.in_(other_ids)
-    is_viewer = (viewer_id == user_id) & owner_id.in_(other_ids)
-    statement = delete(SavedDestinationViewer).where(is_owner | is_viewer).returning(owner_id)
+    is_between = is_pair_in_any_order((owner_id, viewer_id), user_id, other_ids)
+    statement = delete(SavedDestinationViewer).where(is_between).returning(owner_id)
     publish_change(session, set(session.scalars(statement)), ResourceName.DESTINATIONS)
