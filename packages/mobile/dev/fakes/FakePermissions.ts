@@ -29,7 +29,6 @@ export class FakePermissions implements Permissions {
     return this.statuses[name];
   }
 
-  /** The user accepts every prompt. */
   async requestPermission(name: PermissionName): Promise<PermissionStatus> {
     if (this.statuses[name] === 'requestable') {
       this.promptedNames.push(name);

@@ -16,6 +16,11 @@ export interface LocationFix extends GeoPoint {
   timestampMs: number;
 }
 
+/** Drops every other field, such as a fix's speed and time. */
+export function extractPoint({ lat, lng }: GeoPoint): GeoPoint {
+  return { lat, lng };
+}
+
 export function convertToGeoJsonPosition(point: GeoPoint): [number, number] {
   return [point.lng, point.lat];
 }

@@ -2,7 +2,11 @@
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { computeDistanceMeters, type GeoPoint } from '../../helpers/geo';
+import {
+  computeDistanceMeters,
+  extractPoint,
+  type GeoPoint,
+} from '../../helpers/geo';
 import { getDisplayName } from '../../helpers/users';
 import { useNavigateAction } from '../../hooks/guidance/useNavigateAction';
 import type { SosResponse } from '../../services/api/generatedApi';
@@ -28,7 +32,7 @@ export function SosNavigateButton({
     fix !== null && computeDistanceMeters(fix, location) <= MAX_WALK_METERS;
   const action = useNavigateAction({
     source: { type: 'sos', id: sos.id },
-    destination: { lat: location.lat, lng: location.lng },
+    destination: extractPoint(location),
     destinationName: getDisplayName(sos.user, t),
     travelMode: isNear ? 'walk' : 'drive',
   });

@@ -1,4 +1,4 @@
-// Offers "Stay reachable for SOS" to a circle member, until they answer.
+// Offers "Stay reachable for SOS" to a circle member who has not answered yet.
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,12 +10,9 @@ import { Card } from '../common/Card';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
 
-export function StayReachableOffer(): ReactElement | null {
+export function StayReachableOffer(): ReactElement {
   const { t } = useTranslation();
-  const { isAvailable, isEnabled, setIsEnabled } = useStayReachable();
-  if (!isAvailable || isEnabled !== null) {
-    return null;
-  }
+  const { setIsEnabled } = useStayReachable();
   return (
     <Card style={styles.card}>
       <ListRow

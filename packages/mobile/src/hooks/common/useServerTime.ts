@@ -4,12 +4,10 @@ import { SECOND_MS } from '../../config/time';
 import { selectClockOffsetMs } from '../../store/connection/connectionSlice';
 import { useAppSelector } from '../../store/hooks';
 
-const DEFAULT_REFRESH_INTERVAL_MS = 10 * SECOND_MS;
+const REFRESH_INTERVAL_MS = 10 * SECOND_MS;
 
-/** Returns Unix milliseconds, and re-renders the caller every `refreshIntervalMs`. */
-export function useServerTime(
-  refreshIntervalMs: number = DEFAULT_REFRESH_INTERVAL_MS
-): number {
+/** Returns Unix milliseconds, and re-renders the caller every `REFRESH_INTERVAL_MS`. */
+export function useServerTime(): number {
   const clockOffsetMs = useAppSelector(selectClockOffsetMs);
   const [, forceRender] = useReducer(
     (renderCount: number) => renderCount + 1,
@@ -17,9 +15,9 @@ export function useServerTime(
   );
 
   useEffect(() => {
-    const timer = setInterval(forceRender, refreshIntervalMs);
+    const timer = setInterval(forceRender, REFRESH_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [refreshIntervalMs]);
+  }, []);
 
   return Date.now() + clockOffsetMs;
 }

@@ -3,7 +3,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect, useState } from 'react';
 import type { GeoPoint } from '../../helpers/geo';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { refreshOwnFix } from '../../store/location/locationSlice';
+import { readOwnPoint } from '../../store/location/locationSlice';
 import { selectIsGranted } from '../../store/permissions/permissionsSlice';
 
 export function useOwnPoint(): GeoPoint | null {
@@ -14,8 +14,7 @@ export function useOwnPoint(): GeoPoint | null {
 
   useEffect(() => {
     async function readPoint(): Promise<void> {
-      const fix = await dispatch(refreshOwnFix());
-      setPoint(fix && { lat: fix.lat, lng: fix.lng });
+      setPoint(await dispatch(readOwnPoint()));
     }
     readPoint();
     return navigation?.addListener('focus', readPoint);

@@ -17,7 +17,7 @@ import {
   type ItineraryChoices,
 } from '../../services/api/generatedApi';
 import { useAppDispatch } from '../../store/hooks';
-import { refreshOwnFix } from '../../store/location/locationSlice';
+import { readOwnPoint } from '../../store/location/locationSlice';
 import { transitTripStarted } from '../../store/transit/transitSlice';
 
 export interface ItinerarySearch {
@@ -63,8 +63,7 @@ export function useItinerarySearch(
     selectedItinerary,
     selectItinerary: itinerary => setSelectedKey(buildItineraryKey(itinerary)),
     async refreshOrigin() {
-      const fix = await dispatch(refreshOwnFix());
-      setRefreshedOrigin(fix && { lat: fix.lat, lng: fix.lng });
+      setRefreshedOrigin(await dispatch(readOwnPoint()));
     },
     followItinerary() {
       if (choices && selectedItinerary) {

@@ -1,11 +1,10 @@
 // Lets the organiser change an outing.
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/common/Button';
 import { DiscardGuard } from '../../components/common/DiscardGuard';
-import { ErrorNotice } from '../../components/common/ErrorNotice';
 import { Notice } from '../../components/common/Notice';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
+import { SubmitButton } from '../../components/common/SubmitButton';
 import { OutingFields } from '../../components/outings/OutingFields';
 import { DestinationPicker } from '../../components/places/DestinationPicker';
 import { computeDistanceMeters } from '../../helpers/geo';
@@ -67,12 +66,7 @@ export function EditOutingScreen({
               {isRelocated && outing.state === 'active' && (
                 <Notice message={t('outings.relocationWarning')} />
               )}
-              <ErrorNotice error={update.error} />
-              <Button
-                label={t('common.save')}
-                isLoading={update.isRunning}
-                onPress={update.run}
-              />
+              <SubmitButton label={t('common.save')} action={update} />
             </>
           }
         >

@@ -10,7 +10,7 @@ import {
 import { getDestinationPoint } from '../../helpers/outings/participants';
 import { generatedApi } from '../../services/api/generatedApi';
 import { getServerTimeMs } from '../connection/connectionSlice';
-import { refreshOwnFix } from '../location/locationSlice';
+import { readOwnPoint } from '../location/locationSlice';
 import type { AppThunk } from '../types';
 import {
   selectDepartureReminder,
@@ -54,8 +54,7 @@ export function computeReminders(
   requests: DepartureRequest[]
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const fix = await dispatch(refreshOwnFix());
-    const origin = fix && { lat: fix.lat, lng: fix.lng };
+    const origin = await dispatch(readOwnPoint());
     for (const request of requests) {
       const departureTimeMs =
         origin && (await dispatch(fetchDepartureTimeMs(request, origin)));

@@ -1,7 +1,7 @@
 // Requests routes from the server.
 
 import { getReliableHeading } from '../../helpers/fixQuality';
-import type { LocationFix } from '../../helpers/geo';
+import { extractPoint, type LocationFix } from '../../helpers/geo';
 import { computeTotalSeconds } from '../../helpers/guidance/remainingTime';
 import { generatedApi, type RoutePlan } from '../../services/api/generatedApi';
 import type { AppThunk, RootState } from '../types';
@@ -39,9 +39,9 @@ export function requestRoute(
       return;
     }
     const request = {
-      origin: { lat: origin.lat, lng: origin.lng },
+      origin: extractPoint(origin),
       heading: getReliableHeading(origin),
-      destination: { lat: destination.lat, lng: destination.lng },
+      destination: extractPoint(destination),
       travelMode: trip.travelMode,
     };
 

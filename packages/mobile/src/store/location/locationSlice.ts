@@ -1,6 +1,10 @@
 // This phone's latest fix. It is never stored.
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { LocationFix } from '../../helpers/geo';
+import {
+  extractPoint,
+  type GeoPoint,
+  type LocationFix,
+} from '../../helpers/geo';
 import { selectIsGranted } from '../permissions/permissionsSlice';
 import type { AppThunk, RootState } from '../types';
 
@@ -32,5 +36,13 @@ export function refreshOwnFix(): AppThunk<Promise<LocationFix | null>> {
       dispatch(fixReceived(fix));
     }
     return fix;
+  };
+}
+
+/** As `refreshOwnFix`, but resolves to the coordinates alone. */
+export function readOwnPoint(): AppThunk<Promise<GeoPoint | null>> {
+  return async dispatch => {
+    const fix = await dispatch(refreshOwnFix());
+    return fix && extractPoint(fix);
   };
 }

@@ -1,16 +1,14 @@
 // Sends changed settings to the server, one request at a time, until it answers.
 
-import { SECOND_MS } from '../../config/time';
 import { isTransientError } from '../../services/api/apiError';
 import { generatedApi } from '../../services/api/generatedApi';
 import { showBanner } from '../../services/banners';
 import type { ListenerContext } from '../listenerContext';
+import { retryPendingChanges } from '../pendingChangeRetries';
 import { selectTranslator } from '../preferences/preferenceSelectors';
 import { selectIsSessionActive } from '../session/sessionSelectors';
 import type { RootState } from '../types';
 import { settingsChanged, settingsRequestSettled } from './settingsSlice';
-
-const RETRY_INTERVAL_MS = 15 * SECOND_MS;
 
 const { endpoints, util } = generatedApi;
 
@@ -55,10 +53,5 @@ export function startSettingsListeners(context: ListenerContext): void {
   }
 
   context.onAction(settingsChanged.match, sendPendingChanges);
-  context.onServerEvent('ready', sendPendingChanges);
-  context.repeatWhile(
-    selectCanSendChanges,
-    RETRY_INTERVAL_MS,
-    sendPendingChanges
-  );
+  retryPendingChanges(context, selectCanSendChanges, sendPendingChanges);
 }

@@ -1,13 +1,11 @@
 // Sends each change of audience until the server confirms it, one request at a time.
 
-import { SECOND_MS } from '../../config/time';
 import { generatedApi } from '../../services/api/generatedApi';
 import type { ListenerContext } from '../listenerContext';
+import { retryPendingChanges } from '../pendingChangeRetries';
 import { selectIsSessionActive } from '../session/sessionSelectors';
 import { audienceChanged, audienceConfirmed } from './sharingSlice';
 import { cacheOwnShare } from './sharingThunks';
-
-const RETRY_INTERVAL_MS = 15 * SECOND_MS;
 
 export function startAudienceListeners(context: ListenerContext): void {
   const { dispatch, getState } = context;
@@ -35,11 +33,10 @@ export function startAudienceListeners(context: ListenerContext): void {
   }
 
   context.onAction(audienceChanged.match, sendAudienceChanges);
-  context.onServerEvent('ready', sendAudienceChanges);
-  context.repeatWhile(
+  retryPendingChanges(
+    context,
     state =>
       selectIsSessionActive(state) && state.sharing.audienceChanges.length > 0,
-    RETRY_INTERVAL_MS,
     sendAudienceChanges
   );
 }

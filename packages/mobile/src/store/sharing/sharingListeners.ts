@@ -1,9 +1,9 @@
 // Tells the server when the user stops a share or the phone has to pause it.
 import { buildLink } from '../../config/links';
-import { SECOND_MS } from '../../config/time';
 import { generatedApi } from '../../services/api/generatedApi';
 import type { ListenerContext } from '../listenerContext';
 import { presentNotification } from '../notifications/presentNotification';
+import { retryPendingChanges } from '../pendingChangeRetries';
 import { selectTranslator } from '../preferences/preferenceSelectors';
 import { selectIsSessionActive } from '../session/sessionSelectors';
 import {
@@ -13,7 +13,6 @@ import {
 } from './sharingSelectors';
 import { shareStopped } from './sharingSlice';
 
-const STOP_RETRY_INTERVAL_MS = 15 * SECOND_MS;
 const PAUSE_NOTIFICATION_ID = 'sharing-paused';
 
 const { pauseShare, stopShare } = generatedApi.endpoints;
@@ -46,10 +45,9 @@ export function startSharingListeners(context: ListenerContext): void {
   }
 
   context.onAction(shareStopped.match, sendUnconfirmedStops);
-  context.onServerEvent('ready', sendUnconfirmedStops);
-  context.repeatWhile(
+  retryPendingChanges(
+    context,
     state => selectIsSessionActive(state) && selectHasUnconfirmedStop(state),
-    STOP_RETRY_INTERVAL_MS,
     sendUnconfirmedStops
   );
 
