@@ -269,6 +269,17 @@ test.describe('voice commands', () => {
     await expect(phone.page.getByLabel('Unmute report alerts')).toBeVisible();
   });
 
+  test('"unmute alerts" unmutes them', async ({ openGuidedPhone }) => {
+    const phone = await openGuidedPhone();
+    await pressButtons(phone, 'Mute report alerts');
+
+    await sayCommand(phone, 'unmute alerts');
+
+    await expect(
+      phone.page.getByLabel('Mute report alerts', { exact: true })
+    ).toBeVisible();
+  });
+
   test('"how long" tells the remaining time', async ({ openGuidedPhone }) => {
     const phone = await openGuidedPhone();
 

@@ -23,11 +23,8 @@ const test = baseTest.extend({
   },
 });
 
-test('DepartureReminder: a walker is reminded to leave, and is shown as late after leaving too late', async ({
-  server,
-  openPhone,
-  advanceClock,
-}) => {
+/** Omar will walk to Leila's meet-up, which starts in 40 minutes. */
+async function planWalkToMeetup(server, openPhone) {
   const [leila, omar] = await createContacts(server, 'Leila', 'Omar');
   const now = await server.readClock();
   const outing = await createOuting(server, leila, [omar], {
@@ -40,13 +37,33 @@ test('DepartureReminder: a walker is reminded to leave, and is shown as late aft
   await sheet.getByRole('radio', { name: 'Walk' }).click();
   await expect(sheet).toContainText('Sawa will remind you at');
   await pressButtons(omarPhone, 'Done');
+  return { leila, omarPhone, outing };
+}
+
+test('DepartureReminder: a walker is reminded to leave', async ({
+  server,
+  openPhone,
+  advanceClock,
+}) => {
+  const { leila, omarPhone } = await planWalkToMeetup(server, openPhone);
 
   // The walk takes 24 minutes, and the notification comes 5 minutes earlier.
   await advanceClock(12 * 60);
   await omarPhone.pressNotification('Leave by');
   expect(await leila.api.listVisibleShares()).toEqual([]);
+});
 
-  await advanceClock(20 * 60);
+test('DepartureReminder: a walker who leaves too late is shown as late', async ({
+  server,
+  openPhone,
+  advanceClock,
+}) => {
+  const { leila, omarPhone, outing } = await planWalkToMeetup(
+    server,
+    openPhone
+  );
+
+  await advanceClock(32 * 60);
   await startTrip(omarPhone);
   const leilaPhone = await openPhone(leila);
   await openOuting(leilaPhone, outing);
@@ -126,11 +143,8 @@ test('SharingStatus: a parent tells a pause, a lost signal and a stop apart', as
   ).toBeVisible();
 });
 
-test('ActiveSharesScreen: changes an audience, extends a share and stops all offline', async ({
-  family: { leila, omar, yara },
-  server,
-  openPhone,
-}) => {
+/** Leila shares with Omar for 15 minutes, and with Yara until she arrives. */
+async function openActiveShares({ leila, omar, yara }, server, openPhone) {
   for (const [title, shareMode, viewer] of [
     ['Lunch', 'm15', omar],
     ['Cinema', 'trip', yara],
@@ -146,20 +160,49 @@ test('ActiveSharesScreen: changes an audience, extends a share and stops all off
   }
   const phone = await openPhone(leila);
   await pressButtons(phone, /Sharing with Omar and Yara/);
+  return phone;
+}
+
+test('ActiveSharesScreen: changes an audience', async ({
+  family,
+  server,
+  openPhone,
+}) => {
+  const { omar, yara } = family;
+  const phone = await openActiveShares(family, server, openPhone);
 
   await pressButtons(phone, '1 person sees you Omar');
   await phone.page.getByRole('checkbox', { name: 'Omar' }).click();
   await phone.page.getByRole('checkbox', { name: 'Yara' }).click();
   await pressButtons(phone, 'Save');
   await expect.poll(() => omar.api.listVisibleShares()).toEqual([]);
+  await expect.poll(() => yara.api.listVisibleShares()).toHaveLength(2);
+});
+
+test('ActiveSharesScreen: extends a share', async ({
+  family,
+  server,
+  openPhone,
+}) => {
+  const { omar } = family;
+  const phone = await openActiveShares(family, server, openPhone);
 
   await pressButtons(phone, 'Add 15 min');
   await expect
     .poll(async () => {
-      const [{ startsAt, endsAt }] = await yara.api.listVisibleShares();
+      const [{ startsAt, endsAt }] = await omar.api.listVisibleShares();
       return Date.parse(endsAt) - Date.parse(startsAt);
     })
     .toBe(30 * 60_000);
+});
+
+test('ActiveSharesScreen: stops all sharing offline', async ({
+  family,
+  server,
+  openPhone,
+}) => {
+  const { omar, yara } = family;
+  const phone = await openActiveShares(family, server, openPhone);
 
   await phone.setOnline(false);
   await pressButtons(phone, 'Stop all sharing');
@@ -167,5 +210,6 @@ test('ActiveSharesScreen: changes an audience, extends a share and stops all off
     phone.page.getByText('You’re not sharing your location')
   ).toBeVisible();
   await phone.setOnline(true);
+  await expect.poll(() => omar.api.listVisibleShares()).toEqual([]);
   await expect.poll(() => yara.api.listVisibleShares()).toEqual([]);
 });

@@ -111,7 +111,7 @@ test('an offline SOS survives a restart and reaches a member who connects later'
   await expect(locateParticipantRow(child, 'Leila')).toContainText('Delivered');
 });
 
-test('an SOS is emailed, and repeats after a minute without an acknowledgement', async ({
+test('an SOS repeats after a minute without an acknowledgement', async ({
   server,
   openPhone,
   advanceClock,
@@ -124,6 +124,13 @@ test('an SOS is emailed, and repeats after a minute without an acknowledgement',
   await advanceClock(60);
 
   await expect.poll(() => parent.listNotificationHistory()).toHaveLength(2);
+});
+
+test('an SOS is emailed', async ({ server }) => {
+  const family = await createFamily(server);
+
+  await family.child.api.startSos({ id: crypto.randomUUID() });
+
   await expect
     .poll(() => server.listEmails())
     .toContainEqual(
@@ -171,10 +178,8 @@ test('a parent ends a child’s SOS', async ({ server, openPhone }) => {
   ).toBeVisible();
 });
 
-test('SosDeliveryCheck shows whose phone would ring, and follows a member’s fix', async ({
-  server,
-  openPhone,
-}) => {
+/** Leila sends a test. Omar has denied notifications, and Yara has no phone open. */
+async function sendDeliveryCheck(server, openPhone) {
   const family = await createFamily(server);
   const parent = await openPhone(family.parent);
   const adult = await openPhone(family.adult, {
@@ -184,14 +189,32 @@ test('SosDeliveryCheck shows whose phone would ring, and follows a member’s fi
   await locateButton(parent, 'SOS').click();
   await locateButton(parent, 'Test SOS').click();
   await locateButton(parent, 'Send a test').click();
+  return { family, parent, adult };
+}
 
-  await adult.page.getByText('Test only: Leila is testing SOS').click();
-  await expect(locateButton(adult, 'Open settings')).toBeVisible();
+test('SosDeliveryCheck shows whose phone would not ring', async ({
+  server,
+  openPhone,
+}) => {
+  const { parent } = await sendDeliveryCheck(server, openPhone);
+
   await expect(locateParticipantRow(parent, 'Omar')).toContainText(
     'notifications are off'
   );
   await expect(locateParticipantRow(parent, 'Yara')).toContainText(
     'Not received'
+  );
+});
+
+test('SosDeliveryCheck follows a member’s fix', async ({
+  server,
+  openPhone,
+}) => {
+  const { family, parent, adult } = await sendDeliveryCheck(server, openPhone);
+  await adult.page.getByText('Test only: Leila is testing SOS').click();
+  await expect(locateButton(adult, 'Open settings')).toBeVisible();
+  await expect(locateParticipantRow(parent, 'Omar')).toContainText(
+    'notifications are off'
   );
 
   await adult.setPermissions({ notifications: 'granted' });

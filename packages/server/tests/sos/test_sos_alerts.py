@@ -18,7 +18,7 @@ from tests.sos_phones import get_delivery_statuses
 def count_reminders(client, session, runtime, clock):
     """Return a function that runs the reminder job after each delay, with `user` connected."""
 
-    def count(user, *delays_seconds):
+    def count_reminders(user, *delays_seconds):
         with open_socket(client, user) as socket:
             for delay_seconds in delays_seconds:
                 clock.advance_time(seconds=delay_seconds)
@@ -26,7 +26,7 @@ def count_reminders(client, session, runtime, clock):
             events = drain_events(session, socket, user, "notification")
         return sum(event["notification"]["content"]["type"] == "sos_reminder" for event in events)
 
-    return count
+    return count_reminders
 
 
 def test_recipient_is_delivered_once_a_device_confirms(as_user, client, session, family, sos):

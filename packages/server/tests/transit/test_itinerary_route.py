@@ -23,20 +23,20 @@ def region(session):
 
 @pytest.fixture
 def store_trips(session, tmp_path):
-    def store(*calls):
+    def store_trips(*calls):
         files = build_feed_files(*map(build_trip, calls))
         replace_timetable(session, read_timetable(tmp_path, files))
 
-    return store
+    return store_trips
 
 
 @pytest.fixture
 def request_itineraries(client, user):
-    def request(**fields):
+    def request_itineraries(**fields):
         body = {"origin": NEAR_STOP_A, "destination": NEAR_STOP_D} | fields
         return client.post("/itineraries", json=body, headers=build_auth_headers(user))
 
-    return request
+    return request_itineraries
 
 
 def list_boarding_times(response):

@@ -6,6 +6,7 @@ from dev.sample_town.landmarks import CENTRAL_STATION, HOSPITAL, STADIUM, UNIVER
 from dev.sample_town.terrain import PROJECTION
 from sawa.models.timetables import TransitStop
 from sawa.services.transit.walks import compute_stop_walks
+from tests.factories.points import build_point
 
 
 @pytest.fixture
@@ -15,15 +16,15 @@ def router(valhalla_router):
 
 @pytest.fixture
 def find_itineraries(sample_region, as_user, user):
-    def find(origin, destination):
+    def find_itineraries(origin, destination):
         response = as_user(user).post(
             "/itineraries",
-            origin={"lat": origin.lat, "lng": origin.lng},
-            destination={"lat": destination.lat, "lng": destination.lng},
+            origin=build_point(origin),
+            destination=build_point(destination),
         )
         return response.json()["itineraries"]
 
-    return find
+    return find_itineraries
 
 
 def list_leg_names(itinerary):
